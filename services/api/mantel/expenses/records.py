@@ -1,0 +1,77 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints
+from pydantic_core import PydanticCustomError
+from sqlalchemy import func, select
+
+from mantel.database import db
+from mantel.errors import ConflictError, ForbiddenError
+from mantel.expenses.models import Expense, Settlement, SharingPlan
+from mantel.field_types import Date, Line, Name
+from mantel.households.models import Member
+from mantel.sync.record_type import Author, FieldValues, RecordFields, RecordType
+
+
+def validate_total_weight(weights: dict[UUID, int]) -> dict[UUID, int]:
+    if sum(weights.values()) == 0:
+        raise PydanticCustomError("zero_total_weight", "the sum of weights must be positive")
+    return weights
+
+
+AmountCents = Annotated[int, Field(ge=1, le=100_000_000_000)]
+CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
+Weights = Annotated[
+    dict[UUID, Annotated[int, Field(ge=0, le=1_000)]],
+    Field(max_length=100),
+    AfterValidator(validate_total_weight),
+]
+
+
+class SharingPlanFields(RecordFields, total=False):
+    name: Name
+    weights: Weights
+
+
+class ExpenseFields(RecordFields, total=False):
+    amount_cents: AmountCents
+    currency: CurrencyCode
+    payer_id: UUID
+    date: Date
+    category: Name
+    plan_id: UUID | None
+    weights: Weights
+    note: Line | None
+
+
+class SettlementFields(RecordFields, total=False):
+    amount_cents: AmountCents
+    currency: CurrencyCode
+    payer_id: UUID
+    recipient_id: UUID
+    date: Date
+
+
+def check_weighted_members(author: Author, _record_id: UUID, values: FieldValues) -> None:
+    """Reject weights whose keys are not members, since a jsonb key has no foreign key."""
+    member_ids = list(values.get("weights", ()))
+    if not member_ids:
+        return
+    member_count = db.session.scalar(
+        select(func.count()).where(Member.household_id == author.household_id, Member.id.in_(member_ids))
+    )
+    if member_count != len(member_ids):
+        raise ConflictError("invalid_reference", "weights has a key that is not a member id")
+
+
+def check_plan_permission(author: Author, record_id: UUID, values: FieldValues) -> None:
+    if not author.is_owner:
+        raise ForbiddenError("owner_only", f"member_id={author.member_id} is not the owner")
+    check_weighted_members(author, record_id, values)
+
+
+SHARING_PLAN = RecordType(
+    "sharing_plan", SharingPlan, SharingPlanFields, check_permission=check_plan_permission
+)
+EXPENSE = RecordType("expense", Expense, ExpenseFields, check_permission=check_weighted_members)
+SETTLEMENT = RecordType("settlement", Settlement, SettlementFields)

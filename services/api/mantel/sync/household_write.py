@@ -1,0 +1,137 @@
+"""The lock, timestamp and version bookkeeping that every write to a household shares."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from mantel.database import db
+from mantel.errors import ForbiddenError
+from mantel.households.models import Household, Member
+from mantel.sync.models import RecordVersion
+from mantel.sync.record_type import Author
+
+RECORDS_CHANGED_CHANNEL = "records_changed"
+UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+MILLISECOND = timedelta(milliseconds=1)
+
+RecordKey = tuple[str, UUID]
+
+
+def convert_to_milliseconds(instant: datetime) -> int:
+    return (instant - UNIX_EPOCH) // MILLISECOND
+
+
+def convert_to_datetime(milliseconds: int) -> datetime:
+    return UNIX_EPOCH + milliseconds * MILLISECOND
+
+
+@dataclass(frozen=True)
+class Version:
+    deleted_at: datetime | None = None
+    is_erased: bool = False
+    field_timestamps: dict[str, int] = field(default_factory=dict)
+
+
+def count_live(version: Version | None) -> int:
+    return int(version is not None and version.deleted_at is None)
+
+
+class HouseholdWrite:
+    """One transaction's changes to a household's records.
+
+    The household's row is locked first and `changed_at` exceeds every earlier one, so commit order
+    equals timestamp order and a pull cannot skip a record.
+    """
+
+    def __init__(self, household_id: UUID) -> None:
+        row = db.session.execute(
+            select(Household.changed_at, Household.live_record_count, Household.owner_id)
+            .where(Household.id == household_id)
+            .with_for_update(key_share=True)
+        ).one_or_none()
+        if row is None:
+            raise create_membership_error(household_id)
+        # Whole milliseconds, because JavaScript clients compare these timestamps.
+        now = convert_to_datetime(convert_to_milliseconds(datetime.now(UTC)))
+        self.household_id = household_id
+        self.changed_at: datetime = max(now, row.changed_at + MILLISECOND)
+        self.live_record_count: int = row.live_record_count
+        self.owner_id: UUID = row.owner_id
+        self.versions: dict[RecordKey, Version] = {}
+        self.changed_keys: set[RecordKey] = set()
+
+    def get_author(self, user_id: UUID) -> Author:
+        """Check membership. A statement after the lock sees a removal that committed while waiting."""
+        member_id = db.session.scalar(
+            select(Member.id).where(Member.household_id == self.household_id, Member.user_id == user_id)
+        )
+        if member_id is None:
+            raise create_membership_error(self.household_id)
+        return Author(self.household_id, member_id, is_owner=member_id == self.owner_id)
+
+    def load_versions(self, record_ids: Iterable[UUID]) -> None:
+        rows = db.session.execute(
+            select(
+                RecordVersion.record_type,
+                RecordVersion.record_id,
+                RecordVersion.deleted_at,
+                RecordVersion.is_erased,
+                RecordVersion.field_timestamps,
+            ).where(
+                RecordVersion.household_id == self.household_id,
+                RecordVersion.record_id == any_(bindparam(None, list(record_ids), ARRAY(Uuid))),
+            )
+        )
+        for record_type, record_id, deleted_at, is_erased, field_timestamps in rows:
+            self.versions.setdefault(
+                (record_type, record_id), Version(deleted_at, is_erased, field_timestamps)
+            )
+
+    def set_version(self, key: RecordKey, version: Version) -> None:
+        self.live_record_count += count_live(version) - count_live(self.versions.get(key))
+        self.versions[key] = version
+        self.changed_keys.add(key)
+
+    def mark_changed(self, record_type: str, record_id: UUID) -> None:
+        """Make pulls return a record whose row the server itself inserted or updated."""
+        self.load_versions([record_id])
+        key = (record_type, record_id)
+        self.set_version(key, self.versions.get(key, Version()))
+
+    def save(self, changed_by: UUID | None) -> None:
+        """Store the changed versions, and notify every worker when the transaction commits."""
+        if not self.changed_keys:
+            return
+        rows = [
+            {
+                "household_id": self.household_id,
+                "record_type": record_type,
+                "record_id": record_id,
+                "changed_at": self.changed_at,
+                "changed_by": changed_by,
+                **vars(self.versions[record_type, record_id]),
+            }
+            for record_type, record_id in self.changed_keys
+        ]
+        db.session.execute(UPSERT_VERSION, rows)
+        db.session.execute(
+            update(Household)
+            .where(Household.id == self.household_id)
+            .values(changed_at=self.changed_at, live_record_count=self.live_record_count)
+            .returning(func.pg_notify(RECORDS_CHANGED_CHANNEL, str(self.household_id)))
+        )
+
+
+def create_membership_error(household_id: UUID) -> ForbiddenError:
+    return ForbiddenError("not_a_member", f"The user is not a member of household_id={household_id}")
+
+
+INSERT_VERSION = insert(RecordVersion)
+UPSERT_VERSION = INSERT_VERSION.on_conflict_do_update(
+    constraint="pk_record_versions",
+    set_={column.name: column for column in INSERT_VERSION.excluded if not column.primary_key},
+)

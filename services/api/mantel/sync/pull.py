@@ -1,0 +1,122 @@
+"""Reads the records that changed after a cursor."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import datetime
+from itertools import groupby
+from typing import Any
+from uuid import UUID
+
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, select
+
+from mantel.database import db
+from mantel.households.models import Household, Member
+from mantel.sync.household_write import (
+    UNIX_EPOCH,
+    convert_to_datetime,
+    convert_to_milliseconds,
+    create_membership_error,
+)
+from mantel.sync.models import RecordVersion
+from mantel.sync.record_type import FieldValues
+from mantel.sync.registry import RECORD_TYPES
+
+PAGE_RECORD_COUNT = 2_000
+PAGE_BYTES = 2 * 1024 * 1024
+
+VersionRow = Row[*tuple[Any, ...]]
+
+
+def pull_records(household_id: UUID, user_id: UUID, cursor: str | None) -> dict[str, Any]:
+    """Return one page, shaped as PullResponse. The caller's transaction must be REPEATABLE READ."""
+    household = db.session.execute(
+        select(Household.epoch, Household.changed_at)
+        .join(Member, Member.household_id == Household.id)
+        .where(Household.id == household_id, Member.user_id == user_id)
+    ).one_or_none()
+    if household is None:
+        raise create_membership_error(household_id)
+
+    since = decode_cursor(cursor, household.epoch, household.changed_at)
+    versions = load_versions(household_id, since or UNIX_EPOCH)
+    records = truncate_page(build_records(household_id, versions))
+    page_end = records[-1]["changed_at"] if records else household.changed_at
+    has_more = len(records) < len(versions) or (
+        len(versions) >= PAGE_RECORD_COUNT and page_end < household.changed_at
+    )
+    return {
+        "records": records,
+        "cursor": f"{household.epoch.hex}.{convert_to_milliseconds(page_end)}",
+        "has_more": has_more,
+        "is_full_sync": since is None,
+    }
+
+
+def decode_cursor(cursor: str | None, epoch: UUID, newest_changed_at: datetime) -> datetime | None:
+    """Return the cursor's changed_at, or None if this household's current epoch did not issue it."""
+    cursor_epoch, _, milliseconds = (cursor or "").partition(".")
+    if cursor_epoch != epoch.hex or not milliseconds.isdecimal():
+        return None
+    if int(milliseconds) > convert_to_milliseconds(newest_changed_at):
+        return None
+    return convert_to_datetime(int(milliseconds))
+
+
+def load_versions(household_id: UUID, since: datetime) -> Sequence[VersionRow]:
+    # WITH TIES keeps the records of one changed_at on one page.
+    return db.session.execute(
+        select(
+            RecordVersion.record_type,
+            RecordVersion.record_id,
+            RecordVersion.changed_at,
+            RecordVersion.changed_by,
+            RecordVersion.deleted_at.is_not(None),
+        )
+        .where(RecordVersion.household_id == household_id, RecordVersion.changed_at > since)
+        .order_by(RecordVersion.changed_at)
+        .fetch(PAGE_RECORD_COUNT, with_ties=True)
+    ).all()
+
+
+def build_records(household_id: UUID, versions: Sequence[VersionRow]) -> list[dict[str, Any]]:
+    ids_by_type: dict[str, list[UUID]] = defaultdict(list)
+    for type_name, record_id, *_ in versions:
+        ids_by_type[type_name].append(record_id)
+    fields_by_type = {name: load_fields(household_id, name, ids) for name, ids in ids_by_type.items()}
+    return [
+        {
+            "type": type_name,
+            "id": record_id,
+            "changed_at": changed_at,
+            "changed_by": changed_by,
+            # An erased record has no row, and is sent as `{deleted: true}`.
+            "fields": {**fields_by_type[type_name].get(record_id, {}), "deleted": is_deleted},
+        }
+        for type_name, record_id, changed_at, changed_by, is_deleted in versions
+    ]
+
+
+def load_fields(household_id: UUID, type_name: str, record_ids: list[UUID]) -> dict[UUID, FieldValues]:
+    record_type = RECORD_TYPES[type_name]
+    columns = record_type.table.c
+    rows = db.session.execute(
+        select(columns.id, *(columns[name] for name in record_type.field_names)).where(
+            record_type.household_column == household_id,
+            columns.id == any_(bindparam(None, record_ids, ARRAY(Uuid))),
+        )
+    )
+    return {row[0]: dict(zip(record_type.field_names, row[1:], strict=True)) for row in rows}
+
+
+def truncate_page(records: list[dict[str, Any]]) -> list[dict[str, Any]]:
+    """End the page after the changed_at at which it exceeds PAGE_BYTES."""
+    page: list[dict[str, Any]] = []
+    byte_count = 0
+    for _, group in groupby(records, key=lambda record: record["changed_at"]):
+        group_records = list(group)
+        page += group_records
+        byte_count += len(to_json(group_records))
+        if byte_count > PAGE_BYTES:
+            break
+    return page

@@ -1,0 +1,18 @@
+from uuid import UUID
+
+from mantel.events.schedule import RecurrenceRule
+from mantel.field_types import Date, Instant, Name
+from mantel.sync.record_type import RecordFields, RecordType
+from mantel.tasks.models import Task
+
+
+class TaskFields(RecordFields, total=False):
+    title: Name
+    assignee_id: UUID | None
+    due_date: Date | None
+    recurrence_rule: RecurrenceRule | None
+    done: bool
+    done_at: Instant | None
+
+
+TASK = RecordType("task", Task, TaskFields)
