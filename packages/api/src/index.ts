@@ -1,0 +1,2 @@
+export { limits } from "./generated/limits";
+export * from "./types";

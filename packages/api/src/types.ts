@@ -1,0 +1,19 @@
+import type { components, operations } from "./generated/schema";
+
+export type Schemas = components["schemas"];
+export type OperationId = keyof operations;
+
+type JsonContent<Message> = Message extends { content: { "application/json": infer Body } } ? Body : never;
+
+export type RequestBody<Id extends OperationId> = JsonContent<NonNullable<operations[Id]["requestBody"]>>;
+export type ResponseBody<Id extends OperationId> = operations[Id]["responses"] extends { 200: infer Response }
+  ? JsonContent<Response>
+  : never;
+
+export type Mutation = Schemas["Mutation"];
+export type Change = Mutation["changes"][number];
+export type PullResponse = Schemas["PullResponse"];
+export type PulledRecord = PullResponse["records"][number];
+export type RecordType = Change["type"];
+export type Schedule = Schemas["Schedule"];
+export type Reminder = Schemas["Reminder"];
