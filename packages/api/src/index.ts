@@ -1,2 +1,5 @@
+export * from "./client";
+export * from "./connection";
+export * from "./errors";
 export { limits } from "./generated/limits";
 export * from "./types";

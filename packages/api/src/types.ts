@@ -3,9 +3,10 @@ import type { components, operations } from "./generated/schema";
 export type Schemas = components["schemas"];
 export type OperationId = keyof operations;
 
-type JsonContent<Message> = Message extends { content: { "application/json": infer Body } } ? Body : never;
+export type JsonContent<Message> = Message extends { content: { "application/json": infer Body } }
+  ? Body
+  : never;
 
-export type RequestBody<Id extends OperationId> = JsonContent<NonNullable<operations[Id]["requestBody"]>>;
 export type ResponseBody<Id extends OperationId> = operations[Id]["responses"] extends { 200: infer Response }
   ? JsonContent<Response>
   : never;

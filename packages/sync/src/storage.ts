@@ -1,0 +1,61 @@
+/** The subset of AsyncStorage that the app uses. Each single-key write is atomic. */
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+  getItem: (key: string) => Promise<string | null>;
+  multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  setItem: (key: string, value: string) => Promise<void>;
+  multiRemove: (keys: readonly string[]) => Promise<void>;
+}
+
+export interface SyncScope {
+  userId: string;
+  householdId: string;
+}
+
+export const STORAGE_FORMAT_VERSION = 1;
+
+/** A UTF-16 code unit takes at most 3 bytes of UTF-8, so a value of this length stays below 256 KB. */
+export const MAX_VALUE_LENGTH = 80_000;
+
+export class StorageError extends Error {}
+
+export function getUserPrefix(userId: string): string {
+  return `v${STORAGE_FORMAT_VERSION}/${userId}/`;
+}
+
+/** Returns the prefix of all keys that hold data of one user in one household. */
+export function getScopePrefix({ userId, householdId }: SyncScope): string {
+  return `${getUserPrefix(userId)}${householdId}/`;
+}
+
+export function getOutboxPrefix(scope: SyncScope): string {
+  return `${getScopePrefix(scope)}outbox/`;
+}
+
+/** Removes the keys of `scope`. The checkpoint goes first, so an interrupted call leaves no partial replica in use. */
+export async function eraseScope(
+  storage: KeyValueStorage,
+  scope: SyncScope,
+  { keepsOutbox }: { keepsOutbox: boolean },
+): Promise<void> {
+  const keys = await listKeys(storage, getScopePrefix(scope));
+  await storage.multiRemove(keys.filter((key) => key.endsWith("/checkpoint")));
+  await storage.multiRemove(keys.filter((key) => !(keepsOutbox && key.startsWith(getOutboxPrefix(scope)))));
+}
+
+export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+/** Returns the values whose key is `prefix` and an integer, in ascending order of that integer. */
+export async function readIndexedValues(
+  storage: KeyValueStorage,
+  prefix: string,
+): Promise<[number, string][]> {
+  const entries = await storage.multiGet(await listKeys(storage, prefix));
+  return entries
+    .flatMap(([key, value]): [number, string][] =>
+      value === null ? [] : [[Number(key.slice(prefix.length)), value]],
+    )
+    .sort(([first], [second]) => first - second);
+}
