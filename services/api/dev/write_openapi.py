@@ -1,22 +1,18 @@
 """Writes openapi.json from the routes' schemas."""
 
 import json
-from pathlib import Path
 
-from pydantic import SecretStr
-
+from dev.database import PROJECT_DIRECTORY, derive_database_url
+from dev.environment import build_environment, build_settings
 from mantel.app import create_app
-from mantel.config import Settings
-from mantel.openapi import api
-
-OUTPUT_PATH = Path(__file__).parent.parent / "openapi.json"
+from mantel.openapi import build_openapi_document
 
 
-def write_openapi() -> None:
-    app = create_app(Settings(jwt_secret_key=SecretStr("0" * 32)))
-    with app.app_context():
-        OUTPUT_PATH.write_text(json.dumps(api.spec, indent=2, sort_keys=True) + "\n")
+def render_openapi_json() -> str:
+    return json.dumps(build_openapi_document(), indent=2, sort_keys=True) + "\n"
 
 
 if __name__ == "__main__":
-    write_openapi()
+    environment = build_environment(derive_database_url(""), "http://localhost", PROJECT_DIRECTORY, 0)
+    with create_app(build_settings(environment)).app_context():
+        (PROJECT_DIRECTORY / "openapi.json").write_text(render_openapi_json())

@@ -1,38 +1,77 @@
 """The application factory."""
 
-from flask import Flask, Response
-from flask_jwt_extended import JWTManager
+from flask import Flask
+from flask_mail import Mail
 from pydantic_core import from_json, to_json
+from werkzeug.middleware.proxy_fix import ProxyFix
 
+from mantel import health
+from mantel.account import routes as account_routes
+from mantel.auth import pages as auth_pages
+from mantel.auth import routes as auth_routes
+from mantel.auth.guard import register_guard
 from mantel.config import Settings
-from mantel.database import db
+from mantel.database import db, register_transaction_hooks
 from mantel.errors import register_error_handlers
+from mantel.households import routes as household_routes
+from mantel.jobs.celery_app import register_celery
+from mantel.logs import register_request_logging
+from mantel.openapi import DepthSafeJsonProvider
+from mantel.pages import rendering
+from mantel.realtime.hub import SocketHub
 from mantel.sync import routes as sync_routes
 
+MAX_REQUEST_BYTES = 2 * 1024 * 1024
+FEATURE_MODULES = (
+    account_routes,
+    auth_pages,
+    auth_routes,
+    health,
+    household_routes,
+    rendering,
+    sync_routes,
+)
 
-def create_app(settings: Settings) -> Flask:
-    app = Flask(__name__)
-    app.config.update(
-        JWT_SECRET_KEY=settings.jwt_secret_key.get_secret_value(),
-        SQLALCHEMY_DATABASE_URI=settings.database_url,
-        SQLALCHEMY_ENGINE_OPTIONS={
+
+def create_app(settings: Settings, socket_origins: str | None = None) -> Flask:
+    """Build the application. With `socket_origins=None`, sockets accept only the server's own origin."""
+    app = Flask(__name__, static_folder=None)
+    app.json = DepthSafeJsonProvider(app)
+    app.config.update(build_flask_config(settings))
+    db.init_app(app)
+    Mail(app)
+    register_celery(app, settings)
+    register_request_logging(app)
+    register_error_handlers(app)
+    register_transaction_hooks(app)
+    register_guard(app)
+    for module in FEATURE_MODULES:
+        app.register_blueprint(module.blueprint)
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count, x_proto=0)  # type: ignore[method-assign]
+    app.extensions["socket_hub"] = SocketHub(app, socket_origins)
+    return app
+
+
+def build_flask_config(settings: Settings) -> dict[str, object]:
+    return {
+        "SETTINGS": settings,
+        "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
+        "JWT_SECRET_KEY": settings.jwt_secret_key.get_secret_value(),
+        "MAIL_SERVER": settings.mail_server,
+        "MAIL_PORT": settings.mail_port,
+        "MAIL_USE_TLS": settings.mail_use_tls,
+        "MAIL_USERNAME": settings.mail_username,
+        "MAIL_PASSWORD": settings.mail_password.get_secret_value() if settings.mail_password else None,
+        "MAIL_DEFAULT_SENDER": ("Mantel", settings.mail_sender),
+        "SQLALCHEMY_DATABASE_URI": settings.database_url,
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": settings.database_pool_size,
+            "max_overflow": 0,
+            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 10},
             # Without this, a database error quotes users' values in the log.
             "hide_parameters": True,
             # pydantic's encoder handles the UUID and date values inside jsonb fields.
             "json_serializer": to_json,
             "json_deserializer": from_json,
         },
-    )
-    db.init_app(app)
-    JWTManager(app)
-    register_error_handlers(app)
-    app.after_request(commit_transaction)
-    app.register_blueprint(sync_routes.blueprint)
-    return app
-
-
-def commit_transaction(response: Response) -> Response:
-    """Commit the request's single transaction if it succeeded. Otherwise teardown rolls it back."""
-    if response.status_code < 400:
-        db.session.commit()
-    return response
+    }

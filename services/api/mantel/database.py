@@ -1,10 +1,23 @@
-"""The SQLAlchemy extension and the declarative base of all models."""
+"""The SQLAlchemy extension, the declarative base of all models, and the request's transaction."""
 
+from collections.abc import Callable, Iterable
 from datetime import datetime
 from typing import Any, ClassVar
+from uuid import UUID
 
+from flask import Flask, Response, g
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+)
 from sqlalchemy.orm import DeclarativeBase
 
 
@@ -22,3 +35,35 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def register_transaction_hooks(app: Flask) -> None:
+    app.after_request(commit_successful_request)
+
+
+def commit_successful_request(response: Response) -> Response:
+    """Commit the request's transaction if it succeeded. Otherwise teardown rolls it back."""
+    if response.status_code < 400:
+        commit_transaction()
+    return response
+
+
+def commit_transaction() -> None:
+    db.session.commit()
+    for callback in g.pop("commit_callbacks", ()):
+        callback()
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Defer a side effect that a rollback could not undo, such as queuing a job or removing a file."""
+    g.setdefault("commit_callbacks", []).append(callback)
+
+
+def begin_snapshot() -> None:
+    """Make the transaction read one snapshot. It must not have run a statement yet."""
+    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
+def match_any(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Return `column = ANY(:ids)`, which is one statement and one parameter for any number of ids."""
+    return column == any_(bindparam(None, list(ids), ARRAY(Uuid)))

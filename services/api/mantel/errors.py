@@ -1,8 +1,14 @@
 """API errors. Every failure is answered as `{code, message, details}`."""
 
+import logging
+
 from flask import Flask, Response, jsonify
 from pydantic import BaseModel, ValidationError
-from werkzeug.exceptions import HTTPException
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import HTTPException, MethodNotAllowed
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorDetail(BaseModel):
@@ -45,10 +51,28 @@ class PayloadTooLargeError(ApiError):
     status_code = 413
 
 
+class UnprocessableError(ApiError):
+    status_code = 422
+
+
+class TooManyRequestsError(ApiError):
+    status_code = 429
+
+
+class UpstreamError(ApiError):
+    status_code = 502
+
+
+class UnavailableError(ApiError):
+    status_code = 503
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(ValidationError, handle_validation_error)
     app.register_error_handler(HTTPException, handle_http_exception)
+    app.register_error_handler(OperationalError, handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, handle_database_outage)
 
 
 def handle_api_error(error: ApiError) -> Response:
@@ -66,7 +90,15 @@ def handle_validation_error(error: ValidationError) -> Response:
 
 def handle_http_exception(error: HTTPException) -> Response:
     code = error.name.lower().replace(" ", "_")
-    return create_error_response(error.code or 500, code, error.description or error.name)
+    response = create_error_response(error.code or 500, code, error.description or error.name)
+    if isinstance(error, MethodNotAllowed):
+        response.allow.update(error.valid_methods or ())
+    return response
+
+
+def handle_database_outage(error: Exception) -> Response:
+    logger.error("The database is unavailable", exc_info=error)
+    return create_error_response(503, "service_unavailable", "The database is unavailable; retry later")
 
 
 def create_error_response(

@@ -6,7 +6,7 @@ from pydantic_core import PydanticCustomError
 from sqlalchemy import func, select
 
 from mantel.database import db
-from mantel.errors import ConflictError, ForbiddenError
+from mantel.errors import ConflictError
 from mantel.expenses.models import Expense, Settlement, SharingPlan
 from mantel.field_types import Date, Line, Name
 from mantel.households.models import Member
@@ -65,8 +65,7 @@ def check_weighted_members(author: Author, _record_id: UUID, values: FieldValues
 
 
 def check_plan_permission(author: Author, record_id: UUID, values: FieldValues) -> None:
-    if not author.is_owner:
-        raise ForbiddenError("owner_only", f"member_id={author.member_id} is not the owner")
+    author.require_ownership()
     check_weighted_members(author, record_id, values)
 
 

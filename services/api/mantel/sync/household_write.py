@@ -8,13 +8,13 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from mantel.auth.guard import create_membership_error
 from mantel.database import db
-from mantel.errors import ForbiddenError
 from mantel.households.models import Household, Member
+from mantel.realtime.notifications import RECORDS_CHANGED_CHANNEL
 from mantel.sync.models import RecordVersion
 from mantel.sync.record_type import Author
 
-RECORDS_CHANGED_CHANNEL = "records_changed"
 UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MILLISECOND = timedelta(milliseconds=1)
 
@@ -126,8 +126,10 @@ class HouseholdWrite:
         )
 
 
-def create_membership_error(household_id: UUID) -> ForbiddenError:
-    return ForbiddenError("not_a_member", f"The user is not a member of household_id={household_id}")
+def begin_member_write(household_id: UUID, user_id: UUID) -> tuple[HouseholdWrite, Author]:
+    """Lock the household, then check that the user is still its member."""
+    write = HouseholdWrite(household_id)
+    return write, write.get_author(user_id)
 
 
 INSERT_VERSION = insert(RecordVersion)

@@ -1,5 +1,6 @@
 """Reads the records that changed after a cursor."""
 
+import re
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
@@ -11,12 +12,11 @@ from pydantic_core import to_json
 from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, select
 
 from mantel.database import db
-from mantel.households.models import Household, Member
+from mantel.households.models import Household
 from mantel.sync.household_write import (
     UNIX_EPOCH,
     convert_to_datetime,
     convert_to_milliseconds,
-    create_membership_error,
 )
 from mantel.sync.models import RecordVersion
 from mantel.sync.record_type import FieldValues
@@ -28,16 +28,11 @@ PAGE_BYTES = 2 * 1024 * 1024
 VersionRow = Row[*tuple[Any, ...]]
 
 
-def pull_records(household_id: UUID, user_id: UUID, cursor: str | None) -> dict[str, Any]:
+def pull_records(household_id: UUID, cursor: str | None) -> dict[str, Any]:
     """Return one page, shaped as PullResponse. The caller's transaction must be REPEATABLE READ."""
     household = db.session.execute(
-        select(Household.epoch, Household.changed_at)
-        .join(Member, Member.household_id == Household.id)
-        .where(Household.id == household_id, Member.user_id == user_id)
-    ).one_or_none()
-    if household is None:
-        raise create_membership_error(household_id)
-
+        select(Household.epoch, Household.changed_at).where(Household.id == household_id)
+    ).one()
     since = decode_cursor(cursor, household.epoch, household.changed_at)
     versions = load_versions(household_id, since or UNIX_EPOCH)
     records = truncate_page(build_records(household_id, versions))
@@ -56,7 +51,7 @@ def pull_records(household_id: UUID, user_id: UUID, cursor: str | None) -> dict[
 def decode_cursor(cursor: str | None, epoch: UUID, newest_changed_at: datetime) -> datetime | None:
     """Return the cursor's changed_at, or None if this household's current epoch did not issue it."""
     cursor_epoch, _, milliseconds = (cursor or "").partition(".")
-    if cursor_epoch != epoch.hex or not milliseconds.isdecimal():
+    if cursor_epoch != epoch.hex or not re.fullmatch(r"[0-9]{1,15}", milliseconds):
         return None
     if int(milliseconds) > convert_to_milliseconds(newest_changed_at):
         return None

@@ -10,7 +10,7 @@ from sqlalchemy.exc import IntegrityError
 
 from mantel.database import db
 from mantel.errors import ApiError, ConflictError, ForbiddenError, PayloadTooLargeError
-from mantel.sync.household_write import HouseholdWrite, RecordKey, Version, count_live
+from mantel.sync.household_write import HouseholdWrite, RecordKey, Version, begin_member_write, count_live
 from mantel.sync.merge import MergeResult, merge_change
 from mantel.sync.models import ProcessedMutation
 from mantel.sync.record_type import Author, RecordType
@@ -30,8 +30,7 @@ def push_mutations(household_id: UUID, user_id: UUID, mutations: list[Mutation])
     # Validation comes before the lock, which serialises all writers of the household.
     changes_by_id, invalid_codes = validate_mutations(mutations)
 
-    write = HouseholdWrite(household_id)
-    author = write.get_author(user_id)
+    write, author = begin_member_write(household_id, user_id)
     outcomes = load_outcomes(household_id, [mutation.id for mutation in mutations])
     write.load_versions(change.id for changes in changes_by_id.values() for change in changes)
 

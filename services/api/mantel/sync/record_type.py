@@ -12,6 +12,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from typing_extensions import TypedDict
 
 from mantel.database import Base
+from mantel.errors import ForbiddenError
 
 FieldValues = dict[str, Any]
 
@@ -46,6 +47,10 @@ class Author:
     household_id: UUID
     member_id: UUID
     is_owner: bool
+
+    def require_ownership(self) -> None:
+        if not self.is_owner:
+            raise ForbiddenError("owner_only", f"member_id={self.member_id} is not the owner")
 
 
 def allow_any_member(_author: Author, _record_id: UUID, _values: FieldValues) -> None:

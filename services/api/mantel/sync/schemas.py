@@ -14,7 +14,6 @@ from mantel.sync.record_type import FieldValues
 from mantel.sync.registry import RECORD_TYPES
 
 MAX_PUSH_CHANGE_COUNT = 500
-MAX_PUSH_BYTES = 2 * 1024 * 1024
 
 
 class ChangeBase(BaseModel):
@@ -72,7 +71,7 @@ class PushResponse(ApiModel):
 
 
 class PullQuery(ApiModel):
-    cursor: str | None = Field(default=None, max_length=100)
+    cursor: str | None = None
 
 
 class PullResponse(ApiModel):

@@ -1,0 +1,40 @@
+"""The pages that mailed links open. A GET consumes nothing, because mail scanners follow links."""
+
+from flask import Blueprint, Response, request
+
+from mantel.auth.guard import allow_anonymous
+from mantel.auth.links import find_link_email
+from mantel.auth.service import confirm_email
+from mantel.pages.rendering import render_expired_page, render_page
+
+blueprint = Blueprint("auth_pages", __name__)
+
+SIGN_IN_HINT = "A sign-in link works once, for 15 minutes. Open Mantel and ask for a new one."
+CONFIRMATION_HINT = "This link has been used or is too old. You can send a new one from Settings in Mantel."
+
+
+@blueprint.get("/sign-in")
+@allow_anonymous
+def show_sign_in_page() -> Response:
+    token = request.args.get("token", "")
+    email = find_link_email(token, "sign_in")
+    if email is None:
+        return render_expired_page(SIGN_IN_HINT)
+    return render_page("sign_in.html", email=email, token=token)
+
+
+@blueprint.get("/confirm")
+@allow_anonymous
+def show_confirmation_page() -> Response:
+    email = find_link_email(request.args.get("token", ""), "confirmation")
+    if email is None:
+        return render_expired_page(CONFIRMATION_HINT)
+    return render_page("confirm.html", email=email)
+
+
+@blueprint.post("/confirm")
+@allow_anonymous
+def submit_confirmation() -> Response:
+    if not confirm_email(request.args.get("token", "")):
+        return render_expired_page(CONFIRMATION_HINT)
+    return render_page("confirmed.html")

@@ -1,0 +1,12 @@
+"""The tasks that the scheduler starts."""
+
+from celery import shared_task
+
+from mantel.auth.links import send_link
+from mantel.auth.models import MailedLink
+from mantel.jobs.queue import requeue_jobs
+
+
+@shared_task
+def requeue_stale_jobs() -> None:
+    requeue_jobs(MailedLink, send_link)
