@@ -1,0 +1,6 @@
+export * from "./describeRecurrence";
+export * from "./expansion";
+export * from "./occurrences";
+export * from "./recurrence";
+export * from "./recurrenceDates";
+export * from "./recurrencePatterns";

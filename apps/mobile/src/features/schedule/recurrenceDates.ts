@@ -1,0 +1,108 @@
+import { RRuleTemporal } from "rrule-temporal";
+
+import {
+  addDays,
+  countDaysBetween,
+  type DateRange,
+  formatWallClock,
+  getDatePart,
+  type IsoDate,
+  type LocalDateTime,
+  MAX_DATE,
+  MIN_DATE,
+  parseWallClock,
+} from "../../common/dates";
+
+import { formatRecurrence, parseRecurrence } from "./recurrence";
+
+// Lets a daily rule with COUNT be counted across every supported year.
+const MAX_ITERATION_COUNT = countDaysBetween(MIN_DATE, MAX_DATE) + 2;
+const FIRST_SEARCH_DAY_COUNT = 32;
+
+/** Returns the dates in a range on which occurrences start, in order. */
+export type DateLister = (range: DateRange) => IsoDate[];
+
+/**
+ * An occurrence keeps the wall-clock time of `start`, so the rule is expanded on dates alone, in UTC.
+ * Without a readable rule, the date of `start` is the only one.
+ */
+export function createDateLister(rule: string | null, start: IsoDate | LocalDateTime): DateLister {
+  const firstDate = getDatePart(start);
+  const recurrence = rule === null ? null : parseRecurrence(rule, start);
+  const lastDate = recurrence ? (recurrence.untilDate ?? MAX_DATE) : firstDate;
+  let generator: RRuleTemporal | undefined;
+
+  return (range) => {
+    const startDate = range.startDate > firstDate ? range.startDate : firstDate;
+    const endDate = range.endDate < lastDate ? range.endDate : lastDate;
+    if (startDate > endDate) {
+      return [];
+    }
+    if (!recurrence) {
+      return [firstDate];
+    }
+    try {
+      const endlessRule = formatRecurrence({ ...recurrence, untilDate: null });
+      generator ??= new RRuleTemporal({
+        rruleString: `DTSTART:${firstDate.replace(/-/g, "")}T000000Z\nRRULE:${endlessRule}`,
+        maxIterations: MAX_ITERATION_COUNT,
+      });
+      return generator
+        .between(new Date(parseWallClock(startDate)), new Date(parseWallClock(endDate)), true)
+        .map((value) => getDatePart(formatWallClock(value.epochMilliseconds)));
+    } catch {
+      // The library refuses the rule, and one such record must not break the whole calendar.
+      return startDate === firstDate ? [firstDate] : [];
+    }
+  };
+}
+
+/** Returns the first accepted date from `fromDate` on (direction 1) or back (-1), in windows that double. */
+export function searchDates(
+  listDates: DateLister,
+  fromDate: IsoDate,
+  direction: 1 | -1,
+  isAccepted: (date: IsoDate) => boolean = () => true,
+): IsoDate | undefined {
+  let nearDate = fromDate;
+  for (let dayCount = FIRST_SEARCH_DAY_COUNT; nearDate >= MIN_DATE && nearDate <= MAX_DATE; dayCount *= 2) {
+    const farDate = addDays(nearDate, direction * dayCount);
+    const dates =
+      direction === 1
+        ? listDates({ startDate: nearDate, endDate: farDate < MAX_DATE ? farDate : MAX_DATE })
+        : listDates({ startDate: farDate, endDate: nearDate }).reverse();
+    const date = dates.find(isAccepted);
+    if (date) {
+      return date;
+    }
+    nearDate = addDays(farDate, direction);
+  }
+  return undefined;
+}
+
+/** Returns the rule that yields the rest of the series when it starts at the occurrence on `date`. */
+export function advanceRecurrenceRule(rule: string, start: IsoDate | LocalDateTime, date: IsoDate): string {
+  const recurrence = parseRecurrence(rule, start);
+  if (!recurrence?.count) {
+    return rule;
+  }
+  const pastDates = createDateLister(rule, start)({ startDate: MIN_DATE, endDate: addDays(date, -1) });
+  return formatRecurrence({ ...recurrence, count: Math.max(1, recurrence.count - pastDates.length) });
+}
+
+/** Returns the rule without its occurrences from `date` on. */
+export function truncateRecurrenceRule(rule: string, start: IsoDate | LocalDateTime, date: IsoDate): string {
+  const recurrence = parseRecurrence(rule, start);
+  const untilDate = searchDates(createDateLister(rule, start), addDays(date, -1), -1);
+  return recurrence && untilDate ? formatRecurrence({ ...recurrence, count: null, untilDate }) : rule;
+}
+
+/** Returns the first occurrence after `afterDate` of a series from `anchorDate`, and the rule from there on. */
+export function findNextRecurrence(
+  rule: string,
+  anchorDate: IsoDate,
+  afterDate: IsoDate,
+): { date: IsoDate; rule: string } | null {
+  const date = searchDates(createDateLister(rule, anchorDate), addDays(afterDate, 1), 1);
+  return date ? { date, rule: advanceRecurrenceRule(rule, anchorDate, date) } : null;
+}

@@ -1,0 +1,28 @@
+import { formatCount } from "../../common/text";
+
+import type { Frequency } from "./recurrence";
+
+const PERIOD_NAMES: Record<Frequency, string> = {
+  DAILY: "day",
+  WEEKLY: "week",
+  MONTHLY: "month",
+  YEARLY: "year",
+};
+const WEEK_ORDINALS = ["first", "second", "third", "fourth"];
+const DAY_SUFFIXES: Record<number, string> = { 1: "st", 2: "nd", 3: "rd", 21: "st", 22: "nd", 23: "rd" };
+
+export const strings = {
+  never: "Never",
+  every: (frequency: Frequency, interval: number) =>
+    `Every ${interval === 1 ? PERIOD_NAMES[frequency] : formatCount(interval, PERIOD_NAMES[frequency])}`,
+  everyWeekday: (names: string) => `Every ${names}`,
+  everyWorkday: "Every weekday",
+  onDays: (period: string, days: string) => `${period} on ${days}`,
+  otherDays: "chosen days",
+  monthDay: (day: number) => `the ${day}${DAY_SUFFIXES[day] ?? "th"}`,
+  lastMonthDay: "the last day",
+  monthWeekday: (ordinal: number, weekday: string) =>
+    `the ${WEEK_ORDINALS[ordinal - 1] ?? "last"} ${weekday}`,
+  withCount: (days: string, count: number) => `${days}, ${count === 1 ? "once" : `${count} times`}`,
+  withUntil: (days: string, date: string) => `${days} until ${date}`,
+};
