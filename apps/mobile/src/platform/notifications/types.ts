@@ -28,7 +28,7 @@ export interface ScheduleResult {
 
 export interface NotificationService {
   /**
-   * Makes `notifications` the pending notifications of `group`. Past entries are ignored, and only the
+   * Makes `notifications` the pending notifications of `group`. A past entry is not scheduled, and only the
    * earliest that fit the group's quota are scheduled. Rejects if the system refuses one.
    */
   replaceGroup(group: NotificationGroup, notifications: ScheduledNotification[]): Promise<ScheduleResult>;

@@ -27,6 +27,8 @@ export interface WidgetSnapshot {
   days: Record<string, SnapshotDay>;
   /** In start order. Stored as instants, so that they fall on the right day after a time-zone change. */
   timedEvents: TimedSnapshotEvent[];
+  /** The zone in which `days` was built. A new zone makes a new snapshot, which iOS needs to move midnight. */
+  timeZone: string;
   uses24HourClock: boolean;
 }
 
@@ -36,3 +38,9 @@ export interface WidgetService {
   /** Must be called while the entry file loads, because Android draws widgets with no UI running. */
   registerHandler(): void;
 }
+
+/** What a widget draws from: a snapshot, or the reason that there is none. */
+export type WidgetSource = WidgetSnapshot | "signedOut" | "unreadable";
+
+export const WIDGET_NAMES = ["DateWidget", "EventsWidget", "MealWidget"] as const;
+export type WidgetName = (typeof WIDGET_NAMES)[number];

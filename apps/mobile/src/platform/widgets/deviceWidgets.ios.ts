@@ -1,0 +1,1 @@
+export { createIosWidgets as createDeviceWidgets } from "./ios/iosWidgets";

@@ -1,0 +1,16 @@
+export const strings = {
+  today: "Today",
+  allDay: "All day",
+  ongoing: "Now",
+  more: (count: number): string => `+${count} more`,
+  noEvents: { title: "A clear day", hint: "Tap to add an event" },
+  noMoreEvents: { title: "That’s all for today", hint: "Tap to see what’s next" },
+  meals: "Meals",
+  lunch: "Lunch",
+  dinner: "Dinner",
+  mealNotPlanned: "Not planned",
+  noLunch: { title: "Nothing planned", hint: "Tap to pick lunch" },
+  noDinner: { title: "Nothing planned", hint: "Tap to pick dinner" },
+  signedOut: { title: "Signed out", hint: "Open Mantel to sign in" },
+  outOfDate: { title: "Out of date", hint: "Open Mantel to update" },
+};
