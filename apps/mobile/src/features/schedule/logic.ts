@@ -4,3 +4,4 @@ export * from "./occurrences";
 export * from "./recurrence";
 export * from "./recurrenceDates";
 export * from "./recurrencePatterns";
+export * from "./seriesStart";

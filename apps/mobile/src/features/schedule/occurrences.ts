@@ -5,7 +5,7 @@ import { memoizeByIdentity } from "../../common/memoize";
 import { compareCodeUnits } from "../../common/text";
 
 import { getDateLister, getTiming, listTimings, MAX_ZONE_SHIFT_DAY_COUNT, type Timing } from "./expansion";
-import { searchDates } from "./recurrenceDates";
+import { includesDate, searchDates } from "./recurrenceDates";
 
 export interface Occurrence extends Timing {
   key: string;
@@ -23,6 +23,10 @@ const indexExclusions = memoizeByIdentity((exclusions: Records["event_exclusion"
   }
   return datesByEventId;
 });
+
+export function listExcludedDates(records: EventRecords, eventId: string): IsoDate[] {
+  return [...(indexExclusions(records.event_exclusion).get(eventId) ?? [])].sort();
+}
 
 /** An exclusion applies only while its event repeats, so that a leftover one cannot hide a single event. */
 export function isExcluded(records: EventRecords, event: EventRecord, date: IsoDate): boolean {
@@ -97,7 +101,7 @@ export function groupOccurrencesByDate(
 
 /** Returns the occurrence that starts on `date` in the event's own zone. It does not apply exclusions. */
 export function findOccurrence(event: EventRecord, date: IsoDate, timeZone: string): Occurrence | undefined {
-  const isScheduled = getDateLister(event.schedule)({ startDate: date, endDate: date }).length > 0;
+  const isScheduled = includesDate(getDateLister(event.schedule), date);
   return isScheduled ? createOccurrence(event, getTiming(event.schedule, date, timeZone)) : undefined;
 }
 

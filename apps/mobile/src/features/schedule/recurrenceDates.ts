@@ -57,6 +57,10 @@ export function createDateLister(rule: string | null, start: IsoDate | LocalDate
   };
 }
 
+export function includesDate(listDates: DateLister, date: IsoDate): boolean {
+  return listDates({ startDate: date, endDate: date }).length > 0;
+}
+
 /** Returns the first accepted date from `fromDate` on (direction 1) or back (-1), in windows that double. */
 export function searchDates(
   listDates: DateLister,

@@ -7,7 +7,7 @@ import {
   type Recurrence,
   WEEKDAY_CODES,
 } from "./recurrence";
-import { createDateLister } from "./recurrenceDates";
+import { createDateLister, includesDate } from "./recurrenceDates";
 
 /** The parts of a rule that select days within each period. */
 export type RecurrencePattern = Pick<Recurrence, "byDay" | "byMonthDay" | "byMonth" | "bySetPos">;
@@ -92,7 +92,7 @@ export function createRecurrence(frequency: Frequency, startDate: IsoDate): Recu
 function alignPattern(recurrence: Recurrence, previousDate: IsoDate, date: IsoDate): RecurrencePattern {
   const { frequency, byDay } = recurrence;
   const listDates = createDateLister(formatRecurrence({ ...recurrence, untilDate: null }), date);
-  if (!isEmptyPattern(recurrence) && listDates({ startDate: date, endDate: date }).length > 0) {
+  if (!isEmptyPattern(recurrence) && includesDate(listDates, date)) {
     return recurrence;
   }
   if (frequency === "WEEKLY") {
