@@ -1,0 +1,74 @@
+import {
+  addDays,
+  type DateRange,
+  getWeekRange,
+  type IsoDate,
+  listDates,
+  MAX_DATE,
+  MIN_DATE,
+} from "../../common/dates";
+
+export const CALENDAR_VIEWS = ["month", "week", "day"] as const;
+export type CalendarView = (typeof CALENDAR_VIEWS)[number];
+
+const WEEK_LENGTH = 7;
+
+function getMonthStart(date: IsoDate, monthOffset: number): IsoDate {
+  const [year, month] = date.split("-").map(Number) as [number, number];
+  return new Date(Date.UTC(year, month - 1 + monthOffset)).toISOString().slice(0, 10);
+}
+
+function getMonthRange(date: IsoDate, monthOffset: number = 0): DateRange {
+  return {
+    startDate: getMonthStart(date, monthOffset),
+    endDate: addDays(getMonthStart(date, monthOffset + 1), -1),
+  };
+}
+
+/** Returns the month, week or day that contains `date`. */
+export function getPeriodRange(view: CalendarView, date: IsoDate, firstWeekday: number): DateRange {
+  if (view === "month") {
+    return getMonthRange(date);
+  }
+  return view === "week" ? getWeekRange(date, firstWeekday) : { startDate: date, endDate: date };
+}
+
+/** As getPeriodRange, but a month includes the days of other months that complete its weeks. */
+export function getVisibleRange(view: CalendarView, date: IsoDate, firstWeekday: number): DateRange {
+  const range = getPeriodRange(view, date, firstWeekday);
+  return view === "month"
+    ? {
+        startDate: getWeekRange(range.startDate, firstWeekday).startDate,
+        endDate: getWeekRange(range.endDate, firstWeekday).endDate,
+      }
+    : range;
+}
+
+export function splitIntoWeeks(range: DateRange): IsoDate[][] {
+  const dates = listDates(range);
+  return Array.from({ length: dates.length / WEEK_LENGTH }, (_, index) =>
+    dates.slice(index * WEEK_LENGTH, (index + 1) * WEEK_LENGTH),
+  );
+}
+
+export function isSameMonth(first: IsoDate, second: IsoDate): boolean {
+  return first.slice(0, 7) === second.slice(0, 7);
+}
+
+/** Returns the date to select `offset` periods from `date`: today if that period has it, else its first day. */
+export function findAdjacentDate(
+  view: CalendarView,
+  date: IsoDate,
+  offset: number,
+  { today, firstWeekday }: { today: IsoDate; firstWeekday: number },
+): IsoDate {
+  const dayCount = offset * (view === "week" ? WEEK_LENGTH : 1);
+  const { startDate, endDate } =
+    view === "month"
+      ? getMonthRange(date, offset)
+      : getPeriodRange(view, addDays(date, dayCount), firstWeekday);
+  if (startDate < MIN_DATE || startDate > MAX_DATE) {
+    return date;
+  }
+  return today >= startDate && today <= endDate ? today : startDate;
+}
