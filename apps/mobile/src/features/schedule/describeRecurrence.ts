@@ -2,17 +2,16 @@ import { addDays, type IsoDate } from "../../common/dates";
 import type { Formatter } from "../../common/formatter";
 import { joinNames } from "../../common/text";
 
-import { parseRecurrence, type Recurrence, WEEKDAY_CODES } from "./recurrence";
 import {
-  findMonthDay,
   getWeekdayCode,
   isEmptyPattern,
   isSamePattern,
-  LAST_MONTH_DAY,
-  LEAP_DAY_PATTERN,
+  parseRecurrence,
+  type Recurrence,
   type RecurrencePattern,
-  sortWeekdayCodes,
-} from "./recurrencePatterns";
+  WEEKDAY_CODES,
+} from "./recurrence";
+import { findMonthDay, LAST_MONTH_DAY, LEAP_DAY_PATTERN, sortWeekdayCodes } from "./recurrencePatterns";
 import { strings } from "./strings";
 
 const A_SUNDAY = "2023-01-01";

@@ -77,7 +77,11 @@ export function listOccurrences(records: EventRecords, range: DateRange, timeZon
   for (const event of records.event.values()) {
     const { start, end, recurrence_rule } = event.schedule;
     if (start < startLimit && (recurrence_rule !== null || end >= earliestEnd)) {
-      occurrences.push(...expand(event).filter(({ date }) => !isExcluded(records, event, date)));
+      for (const occurrence of expand(event)) {
+        if (!isExcluded(records, event, occurrence.date)) {
+          occurrences.push(occurrence);
+        }
+      }
     }
   }
   return occurrences.sort(compareOccurrences);

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { formatter } from "../../../test/records";
-import { addDays } from "../../common/dates";
+import { addDays, listDates } from "../../common/dates";
 
 import {
   advanceRecurrenceRule,
@@ -96,6 +96,17 @@ describe("any rule that the editor writes", () => {
 
       expect(includesDate(createDateLister(rule, startDate), startDate)).toBe(true);
       expect(includesDate(createDateLister(alignedRule, movedDate), movedDate)).toBe(true);
+    });
+
+    fc.assert(property, parameters);
+  });
+
+  test("has the same dates whether it is expanded day by day or at once", () => {
+    const property = fc.property(series, dates, ({ rule, startDate }, firstDate) => {
+      const lister = createDateLister(rule, startDate);
+      const weeks = { startDate: firstDate, endDate: addDays(firstDate, 62) };
+
+      expect(listDates(weeks).filter((date) => includesDate(lister, date))).toEqual(lister(weeks));
     });
 
     fc.assert(property, parameters);

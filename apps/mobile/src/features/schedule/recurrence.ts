@@ -1,4 +1,4 @@
-import { addDays, type IsoDate, type LocalDateTime } from "../../common/dates";
+import { addDays, getWeekday, type IsoDate, type LocalDateTime } from "../../common/dates";
 
 export const FREQUENCIES = ["DAILY", "WEEKLY", "MONTHLY", "YEARLY"] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -19,6 +19,46 @@ export interface Recurrence {
   byMonth: number[];
   bySetPos: number[];
   weekStart: string | null;
+}
+
+/** The parts of a rule that select days within each period. */
+export type RecurrencePattern = Pick<Recurrence, "byDay" | "byMonthDay" | "byMonth" | "bySetPos">;
+
+export const EMPTY_PATTERN: RecurrencePattern = { byDay: [], byMonthDay: [], byMonth: [], bySetPos: [] };
+
+export function getDayOfMonth(date: IsoDate): number {
+  return Number(date.slice(8, 10));
+}
+
+export function getMonth(date: IsoDate): number {
+  return Number(date.slice(5, 7));
+}
+
+export function getWeekdayCode(date: IsoDate): string {
+  return WEEKDAY_CODES[getWeekday(date)] as string;
+}
+
+export function isSamePattern(first: RecurrencePattern, second: RecurrencePattern): boolean {
+  const names = Object.keys(EMPTY_PATTERN) as (keyof RecurrencePattern)[];
+  return names.every((name) => first[name].join() === second[name].join());
+}
+
+export function isEmptyPattern(pattern: RecurrencePattern): boolean {
+  return isSamePattern(pattern, EMPTY_PATTERN);
+}
+
+/** Spells out the days that a rule without BY parts takes from its start. */
+export function getExplicitPattern(recurrence: Recurrence, startDate: IsoDate): RecurrencePattern {
+  if (!isEmptyPattern(recurrence)) {
+    return recurrence;
+  }
+  const { frequency } = recurrence;
+  return {
+    byDay: frequency === "WEEKLY" ? [getWeekdayCode(startDate)] : [],
+    byMonthDay: frequency === "MONTHLY" || frequency === "YEARLY" ? [getDayOfMonth(startDate)] : [],
+    byMonth: frequency === "YEARLY" ? [getMonth(startDate)] : [],
+    bySetPos: [],
+  };
 }
 
 function parseUntil(value: string | undefined, start: IsoDate | LocalDateTime): IsoDate | null {

@@ -7,20 +7,45 @@ import {
   formatWallClock,
   getDatePart,
   type IsoDate,
+  listDates,
   type LocalDateTime,
   MAX_DATE,
   MIN_DATE,
   parseWallClock,
 } from "../../common/dates";
 
-import { formatRecurrence, parseRecurrence } from "./recurrence";
+import {
+  formatRecurrence,
+  getDayOfMonth,
+  getExplicitPattern,
+  getMonth,
+  getWeekdayCode,
+  parseRecurrence,
+  type RecurrencePattern,
+} from "./recurrence";
 
 // Lets a daily rule with COUNT be counted across every supported year.
 const MAX_ITERATION_COUNT = countDaysBetween(MIN_DATE, MAX_DATE) + 2;
+const MAX_PRECHECK_DAY_COUNT = 6;
 const FIRST_SEARCH_DAY_COUNT = 32;
 
 /** Returns the dates in a range on which occurrences start, in order. */
 export type DateLister = (range: DateRange) => IsoDate[];
+
+/**
+ * Returns false if no date of `range` passes the filters of `pattern`. Most rules have none in the two days
+ * that Home shows, and this check costs far less than the library's parsing of the rule.
+ */
+function canMatch({ byDay, byMonth, byMonthDay }: RecurrencePattern, range: DateRange): boolean {
+  const passesFilters = (date: IsoDate): boolean =>
+    (byMonth.length === 0 || byMonth.includes(getMonth(date))) &&
+    (byMonthDay.length === 0 || byMonthDay.some((day) => day < 0 || day === getDayOfMonth(date))) &&
+    (byDay.length === 0 || byDay.some((code) => code.endsWith(getWeekdayCode(date))));
+  return (
+    countDaysBetween(range.startDate, range.endDate) > MAX_PRECHECK_DAY_COUNT ||
+    listDates(range).some(passesFilters)
+  );
+}
 
 /**
  * An occurrence keeps the wall-clock time of `start`, so the rule is expanded on dates alone, in UTC.
@@ -41,6 +66,10 @@ export function createDateLister(rule: string | null, start: IsoDate | LocalDate
     if (!recurrence) {
       return [firstDate];
     }
+    const pattern = getExplicitPattern(recurrence, firstDate);
+    if (startDate !== firstDate && !canMatch(pattern, { startDate, endDate })) {
+      return [];
+    }
     try {
       const endlessRule = formatRecurrence({ ...recurrence, untilDate: null });
       generator ??= new RRuleTemporal({
@@ -57,13 +86,13 @@ export function createDateLister(rule: string | null, start: IsoDate | LocalDate
   };
 }
 
-export function includesDate(listDates: DateLister, date: IsoDate): boolean {
-  return listDates({ startDate: date, endDate: date }).length > 0;
+export function includesDate(lister: DateLister, date: IsoDate): boolean {
+  return lister({ startDate: date, endDate: date }).length > 0;
 }
 
 /** Returns the first accepted date from `fromDate` on (direction 1) or back (-1), in windows that double. */
 export function searchDates(
-  listDates: DateLister,
+  lister: DateLister,
   fromDate: IsoDate,
   direction: 1 | -1,
   isAccepted: (date: IsoDate) => boolean = () => true,
@@ -73,8 +102,8 @@ export function searchDates(
     const farDate = addDays(nearDate, direction * dayCount);
     const dates =
       direction === 1
-        ? listDates({ startDate: nearDate, endDate: farDate < MAX_DATE ? farDate : MAX_DATE })
-        : listDates({ startDate: farDate, endDate: nearDate }).reverse();
+        ? lister({ startDate: nearDate, endDate: farDate < MAX_DATE ? farDate : MAX_DATE })
+        : lister({ startDate: farDate, endDate: nearDate }).reverse();
     const date = dates.find(isAccepted);
     if (date) {
       return date;

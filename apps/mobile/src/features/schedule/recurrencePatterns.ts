@@ -1,28 +1,22 @@
-import { addDays, getWeekday, type IsoDate } from "../../common/dates";
+import { addDays, type IsoDate } from "../../common/dates";
 
 import {
+  EMPTY_PATTERN,
   formatRecurrence,
   type Frequency,
+  getDayOfMonth,
+  getWeekdayCode,
+  isEmptyPattern,
+  isSamePattern,
   parseRecurrence,
   type Recurrence,
+  type RecurrencePattern,
   WEEKDAY_CODES,
 } from "./recurrence";
 import { createDateLister, includesDate } from "./recurrenceDates";
 
-/** The parts of a rule that select days within each period. */
-export type RecurrencePattern = Pick<Recurrence, "byDay" | "byMonthDay" | "byMonth" | "bySetPos">;
-
-const EMPTY_PATTERN: RecurrencePattern = { byDay: [], byMonthDay: [], byMonth: [], bySetPos: [] };
 const SHORTEST_MONTH_LENGTH = 28;
 export const LAST_MONTH_DAY = 31;
-
-function getDayOfMonth(date: IsoDate): number {
-  return Number(date.slice(8, 10));
-}
-
-export function getWeekdayCode(date: IsoDate): string {
-  return WEEKDAY_CODES[getWeekday(date)] as string;
-}
 
 /** RFC 5545 skips a month that lacks `day`. This pattern takes that month's last day instead. */
 function createMonthDayPattern(day: number): RecurrencePattern {
@@ -33,15 +27,6 @@ function createMonthDayPattern(day: number): RecurrencePattern {
     return { ...EMPTY_PATTERN, byMonthDay: [day] };
   }
   return { ...EMPTY_PATTERN, byMonthDay: day === 29 ? [28, 29] : [28, 29, 30], bySetPos: [-1] };
-}
-
-export function isSamePattern(first: RecurrencePattern, second: RecurrencePattern): boolean {
-  const names = Object.keys(EMPTY_PATTERN) as (keyof RecurrencePattern)[];
-  return names.every((name) => first[name].join() === second[name].join());
-}
-
-export function isEmptyPattern(pattern: RecurrencePattern): boolean {
-  return isSamePattern(pattern, EMPTY_PATTERN);
 }
 
 /** Returns the day of a monthly pattern by date, 31 for the last day, or undefined for any other pattern. */

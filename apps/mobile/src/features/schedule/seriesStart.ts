@@ -3,20 +3,8 @@ import type { Schedule } from "@mantel/api";
 import { addDays, getDatePart, type IsoDate, MAX_DATE, MIN_DATE } from "../../common/dates";
 
 import { getDateLister } from "./expansion";
-import { formatRecurrence, parseRecurrence, type Recurrence } from "./recurrence";
+import { formatRecurrence, getExplicitPattern, parseRecurrence } from "./recurrence";
 import { createDateLister, includesDate, searchDates } from "./recurrenceDates";
-import { createDefaultPattern, isEmptyPattern, type RecurrencePattern } from "./recurrencePatterns";
-
-/** Spells out the days that a rule without BY parts takes from its start. */
-function getExplicitPattern(recurrence: Recurrence, date: IsoDate): RecurrencePattern {
-  if (!isEmptyPattern(recurrence)) {
-    return recurrence;
-  }
-  const [, month, day] = date.split("-").map(Number) as [number, number, number];
-  return recurrence.frequency === "YEARLY"
-    ? { ...recurrence, byMonth: [month], byMonthDay: [day] }
-    : createDefaultPattern(recurrence.frequency, date);
-}
 
 /**
  * `rule` has an occurrence on `date`. Returns the start from which it also covers the past of a series
