@@ -11,13 +11,14 @@ from mantel.app import create_app
 from mantel.auth.guard import allow_anonymous
 from mantel.config import Settings
 from mantel.logs import configure_logging
+from tests.fake_language_model import FakeLanguageModel
 
 configure_logging(logging.WARNING)
 # Accepts addresses under the reserved .test domain.
 email_validator.TEST_ENVIRONMENT = True
 
 settings = Settings()
-app = create_app(settings, socket_origins="*")
+app = create_app(settings, FakeLanguageModel(), socket_origins="*")
 celery = app.extensions["celery"]
 CORS(app, max_age=3600)
 

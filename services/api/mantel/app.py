@@ -7,37 +7,55 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from mantel import health
 from mantel.account import routes as account_routes
+from mantel.assistant import routes as assistant_routes
+from mantel.assistant.language_model import LanguageModel
 from mantel.auth import pages as auth_pages
 from mantel.auth import routes as auth_routes
 from mantel.auth.guard import register_guard
 from mantel.config import Settings
 from mantel.database import db, register_transaction_hooks
 from mantel.errors import register_error_handlers
+from mantel.exports import routes as export_routes
+from mantel.guests import pages as guest_pages
+from mantel.guests import routes as guest_routes
+from mantel.holidays import routes as holiday_routes
 from mantel.households import routes as household_routes
 from mantel.jobs.celery_app import register_celery
 from mantel.logs import register_request_logging
 from mantel.openapi import DepthSafeJsonProvider
 from mantel.pages import rendering
+from mantel.photos import routes as photo_routes
 from mantel.realtime.hub import SocketHub
+from mantel.reminders import routes as reminder_routes
 from mantel.sync import routes as sync_routes
 
 MAX_REQUEST_BYTES = 2 * 1024 * 1024
 FEATURE_MODULES = (
     account_routes,
+    assistant_routes,
     auth_pages,
     auth_routes,
+    export_routes,
+    guest_pages,
+    guest_routes,
     health,
+    holiday_routes,
     household_routes,
+    photo_routes,
+    reminder_routes,
     rendering,
     sync_routes,
 )
 
 
-def create_app(settings: Settings, socket_origins: str | None = None) -> Flask:
+def create_app(
+    settings: Settings, language_model: LanguageModel | None = None, socket_origins: str | None = None
+) -> Flask:
     """Build the application. With `socket_origins=None`, sockets accept only the server's own origin."""
     app = Flask(__name__, static_folder=None)
     app.json = DepthSafeJsonProvider(app)
     app.config.update(build_flask_config(settings))
+    app.extensions["language_model"] = language_model
     db.init_app(app)
     Mail(app)
     register_celery(app, settings)

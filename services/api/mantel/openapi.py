@@ -1,6 +1,7 @@
 """Request validation and the OpenAPI document, both from the routes' pydantic schemas."""
 
 from collections.abc import Callable
+from functools import wraps
 from typing import Any, cast
 
 from flask import request
@@ -16,6 +17,8 @@ from mantel.errors import ErrorResponse
 View = Callable[..., ResponseReturnValue]
 NoContent = tuple[str, int]
 NO_CONTENT: NoContent = ("", 204)
+UPLOAD_OPERATION_IDS: set[str] = set()
+DOWNLOAD_MEDIA_TYPES: dict[str, str] = {}
 
 
 class ApiModel(BaseModel):
@@ -78,12 +81,42 @@ def declare_operation(
     return decorate
 
 
+def declare_upload(operation_id: str) -> Callable[[Callable[..., object]], View]:
+    """Document a view that takes a raw body and answers 204."""
+    UPLOAD_OPERATION_IDS.add(operation_id)
+    return declare_operation(operation_id)
+
+
+def declare_download(operation_id: str, media_type: str) -> Callable[[View], View]:
+    """Document a view that answers with a file."""
+    DOWNLOAD_MEDIA_TYPES[operation_id] = media_type
+
+    def decorate(view: View) -> View:
+        # Calls the view directly, because SpecTree's wrapper reads the whole response into memory.
+        @wraps(declare_operation(operation_id)(view))
+        def stream_file(**arguments: object) -> ResponseReturnValue:
+            return view(**arguments)
+
+        return stream_file
+
+    return decorate
+
+
 def build_openapi_document() -> dict[str, Any]:
-    """Return SpecTree's document, with the error shape declared for every failure status."""
     document: dict[str, Any] = api.spec
-    error_content = {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
     for operations in document["paths"].values():
         for operation in operations.values():
-            operation["responses"].pop("422", None)
-            operation["responses"]["default"] = {"description": "Error", "content": error_content}
+            complete_operation(operation)
     return document
+
+
+def complete_operation(operation: dict[str, Any]) -> None:
+    """Add what SpecTree cannot declare: binary bodies, and one error shape for every failure status."""
+    binary = {"schema": {"type": "string", "format": "binary"}}
+    if operation["operationId"] in UPLOAD_OPERATION_IDS:
+        operation["requestBody"] = {"required": True, "content": {"application/octet-stream": binary}}
+    if media_type := DOWNLOAD_MEDIA_TYPES.get(operation["operationId"]):
+        operation["responses"] = {"200": {"description": "OK", "content": {media_type: binary}}}
+    error = {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}
+    operation["responses"].pop("422", None)
+    operation["responses"]["default"] = {"description": "Error", "content": {"application/json": error}}

@@ -1,15 +1,17 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 
 from mantel.account.schemas import Account, Membership
 from mantel.auth.guard import create_session_error
 from mantel.auth.models import DeviceSession, MailedLink, User
 from mantel.auth.passwords import hash_password
 from mantel.auth.service import authenticate_user, lock_existing_user
-from mantel.auth.sessions import revoke_other_sessions
+from mantel.auth.sessions import lock_session, revoke_other_sessions
 from mantel.database import db
 from mantel.errors import ForbiddenError
+from mantel.exports.models import Export
+from mantel.exports.service import delete_exports
 from mantel.households.membership import delete_household, find_membership, get_member, remove_member
 from mantel.households.models import Member
 from mantel.realtime.notifications import disconnect_sockets
@@ -48,14 +50,7 @@ def set_password(session_id: UUID, password: str, current_password: str | None) 
         raise ForbiddenError("wrong_password", "current_password is missing or wrong")
 
     user = lock_existing_user(account.id)
-    updated_session_id = db.session.scalar(
-        update(DeviceSession)
-        .where(DeviceSession.id == session_id)
-        .values(can_reset_password=False)
-        .returning(DeviceSession.id)
-    )
-    if updated_session_id is None:
-        raise create_session_error(session_id)
+    lock_session(session_id).can_reset_password = False
     user.password_hash = password_hash
     revoke_other_sessions(user.id, session_id)
 
@@ -65,6 +60,7 @@ def delete_account(user_id: UUID) -> None:
     member = find_membership(user_id)
     if member is not None:
         end_membership(member, user_id)
+    delete_exports(Export.user_id == user_id)
     db.session.execute(delete(MailedLink).where(MailedLink.email == user.email))
     db.session.execute(delete(User).where(User.id == user_id))
     disconnect_sockets(user_id)

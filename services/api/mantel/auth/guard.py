@@ -1,9 +1,8 @@
 """Authentication and household membership, checked for every route that does not opt out."""
 
-from typing import cast
 from uuid import UUID
 
-from flask import Flask, Response, current_app, g, request
+from flask import Flask, Response, current_app, request
 from flask_jwt_extended import JWTManager, get_jwt, verify_jwt_in_request
 from sqlalchemy import bindparam, select
 
@@ -16,7 +15,7 @@ from mantel.openapi import View
 ANONYMOUS_VIEWS: set[object] = set()
 REFRESH_VIEWS: set[object] = set()
 SELECT_SESSION_MEMBERSHIP = (
-    select(Member.household_id, Member.id)
+    select(Member.household_id)
     .select_from(DeviceSession)
     .outerjoin(Member, Member.user_id == DeviceSession.user_id)
     .where(DeviceSession.id == bindparam("session_id"))
@@ -67,7 +66,6 @@ def authorize_request() -> None:
     household_id = (request.view_args or {}).get("household_id")
     if household_id is not None and household_id != membership.household_id:
         raise create_membership_error(household_id)
-    g.member_id = membership.id
 
 
 def create_session_error(session_id: UUID) -> UnauthorizedError:
@@ -84,8 +82,3 @@ def get_current_user_id() -> UUID:
 
 def get_current_session_id() -> UUID:
     return UUID(get_jwt()["sid"])
-
-
-def get_current_member_id() -> UUID:
-    """Return the caller's member id. Valid on routes with a household_id."""
-    return cast(UUID, g.member_id)

@@ -8,10 +8,10 @@ from typing import Literal
 from uuid import UUID
 
 from celery import shared_task
-from flask import current_app, render_template
-from flask_mail import Message
+from flask import render_template
 from sqlalchemy import ColumnElement, and_, delete, func, select
 
+from mantel.auth.mail import send_mail
 from mantel.auth.models import MailedLink
 from mantel.config import build_public_url
 from mantel.database import db
@@ -51,7 +51,7 @@ def send_link(link_id: UUID) -> None:
     link_type = LINK_TYPES[link.purpose]
     url = build_public_url(f"{link_type.path}?token={token}")
     body = render_template(f"mail/{link.purpose}.txt", url=url)
-    current_app.extensions["mail"].send(Message(link_type.subject, [link.email], body))
+    send_mail(link.email, link_type.subject, body)
     finish_job(link)
 
 

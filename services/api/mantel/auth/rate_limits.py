@@ -28,6 +28,8 @@ SIGN_UP_LIMIT = RateLimit("sign_up", account_limit=10, address_limit=20)
 PASSWORD_LIMIT = RateLimit("password", account_limit=10, address_limit=100)
 MAIL_LIMIT = RateLimit("mail", account_limit=5, address_limit=30)
 INVITE_CODE_LIMIT = RateLimit("invite_code", account_limit=20, address_limit=60)
+ASSISTANT_LIMIT = RateLimit("assistant", account_limit=60, address_limit=300)
+EXPORT_LIMIT = RateLimit("export", account_limit=10, address_limit=60)
 
 
 def enforce_rate_limit(limit: RateLimit, account: object) -> None:

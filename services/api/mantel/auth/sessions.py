@@ -1,11 +1,12 @@
 """Device sessions and their tokens."""
 
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, create_refresh_token
-from sqlalchemy import ColumnElement, delete, func, update
+from sqlalchemy import ColumnElement, delete
 
+from mantel.auth.guard import create_session_error
 from mantel.auth.models import DeviceSession
 from mantel.auth.schemas import TokenPair
 from mantel.database import db
@@ -24,10 +25,16 @@ def start_session(user_id: UUID, *, can_reset_password: bool = False) -> TokenPa
 
 def refresh_session(user_id: UUID, session_id: UUID) -> TokenPair:
     """Extend the session. Its earlier refresh token stays valid, so a lost response signs nobody out."""
-    db.session.execute(
-        update(DeviceSession).where(DeviceSession.id == session_id).values(refreshed_at=func.now())
-    )
+    lock_session(session_id).refreshed_at = datetime.now(UTC)
     return create_token_pair(user_id, session_id)
+
+
+def lock_session(session_id: UUID) -> DeviceSession:
+    """Return the session, which cannot be revoked until the transaction ends."""
+    session = db.session.get(DeviceSession, session_id, with_for_update={"key_share": True})
+    if session is None:
+        raise create_session_error(session_id)
+    return session
 
 
 def create_token_pair(user_id: UUID, session_id: UUID) -> TokenPair:

@@ -6,6 +6,7 @@ from sqlalchemy import Index, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from mantel.events.schedule import Schedule
 from mantel.sync.record_type import RecordModel, declare_reference
 
 
@@ -18,7 +19,7 @@ class Event(RecordModel):
     )
 
     title: Mapped[str]
-    schedule: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    schedule: Mapped[Schedule] = mapped_column(JSONB)
     location: Mapped[str | None]
     notes: Mapped[str | None]
     participant_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)

@@ -7,8 +7,8 @@ from typing_extensions import TypedDict
 from mantel.events.models import Event, EventExclusion
 from mantel.events.schedule import ValidSchedule
 from mantel.field_types import Date, Line, LongText, Name
-from mantel.households.records import MAX_MEMBER_COUNT
-from mantel.sync.record_type import RecordFields, RecordType
+from mantel.households.records import MAX_MEMBER_COUNT, check_member_references
+from mantel.sync.record_type import Author, FieldValues, RecordFields, RecordType, Reference
 
 
 @with_config(ConfigDict(extra="forbid"))
@@ -34,12 +34,19 @@ class EventExclusionFields(RecordFields, total=False):
     date: Date
 
 
+def check_participants(author: Author, _record_id: UUID, values: FieldValues) -> None:
+    check_member_references(author, values.get("participant_ids", ()))
+
+
 EVENT = RecordType(
     "event",
     Event,
     EventFields,
+    check_permission=check_participants,
     read_only_fields=frozenset({"created_by"}),
     author_field="created_by",
-    parent_field="series_id",
+    parent=Reference("series_id", "event"),
 )
-EVENT_EXCLUSION = RecordType("event_exclusion", EventExclusion, EventExclusionFields, parent_field="event_id")
+EVENT_EXCLUSION = RecordType(
+    "event_exclusion", EventExclusion, EventExclusionFields, parent=Reference("event_id", "event")
+)

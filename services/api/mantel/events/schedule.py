@@ -1,13 +1,14 @@
 """Validation of an event's schedule."""
 
-from datetime import datetime
+from datetime import UTC, datetime, timedelta
 from typing import Annotated
-from zoneinfo import available_timezones
+from zoneinfo import ZoneInfo, available_timezones
 
 from pydantic import AfterValidator, ConfigDict, StringConstraints, with_config
 from pydantic_core import PydanticCustomError
 from typing_extensions import TypedDict
 
+from mantel.events.recurrence import validate_event_rule
 from mantel.field_types import WITHOUT_NUL, validate_year
 
 TIME_ZONES = frozenset(available_timezones() - {"Factory", "localtime"})
@@ -36,7 +37,17 @@ def validate_schedule(schedule: Schedule) -> Schedule:
         raise PydanticCustomError("end_before_start", "end must not be earlier than start")
     if schedule["time_zone"] not in ({None} if schedule["all_day"] else TIME_ZONES):
         raise PydanticCustomError("invalid_time_zone", "time_zone must be an IANA zone, or null if all_day")
+    if schedule["recurrence_rule"] is not None:
+        validate_event_rule(schedule["recurrence_rule"], datetime.fromisoformat(schedule["start"]))
     return schedule
+
+
+def get_end_instant(schedule: Schedule) -> datetime:
+    """Return the end of the first occurrence. An all-day event ends with its last day in UTC."""
+    end = datetime.fromisoformat(schedule["end"])
+    if schedule["time_zone"] is None:
+        return end.replace(tzinfo=UTC) + timedelta(days=1)
+    return end.replace(tzinfo=ZoneInfo(schedule["time_zone"])).astimezone(UTC)
 
 
 ValidSchedule = Annotated[Schedule, AfterValidator(validate_schedule)]

@@ -3,14 +3,11 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
-from sqlalchemy import func, select
 
-from mantel.database import db
-from mantel.errors import ConflictError
 from mantel.expenses.models import Expense, Settlement, SharingPlan
 from mantel.field_types import Date, Line, Name
-from mantel.households.models import Member
-from mantel.sync.record_type import Author, FieldValues, RecordFields, RecordType
+from mantel.households.records import check_member_references
+from mantel.sync.record_type import Author, FieldValues, RecordFields, RecordType, Reference
 
 
 def validate_total_weight(weights: dict[UUID, int]) -> dict[UUID, int]:
@@ -53,15 +50,7 @@ class SettlementFields(RecordFields, total=False):
 
 
 def check_weighted_members(author: Author, _record_id: UUID, values: FieldValues) -> None:
-    """Reject weights whose keys are not members, since a jsonb key has no foreign key."""
-    member_ids = list(values.get("weights", ()))
-    if not member_ids:
-        return
-    member_count = db.session.scalar(
-        select(func.count()).where(Member.household_id == author.household_id, Member.id.in_(member_ids))
-    )
-    if member_count != len(member_ids):
-        raise ConflictError("invalid_reference", "weights has a key that is not a member id")
+    check_member_references(author, values.get("weights", ()))
 
 
 def check_plan_permission(author: Author, record_id: UUID, values: FieldValues) -> None:
@@ -72,5 +61,11 @@ def check_plan_permission(author: Author, record_id: UUID, values: FieldValues) 
 SHARING_PLAN = RecordType(
     "sharing_plan", SharingPlan, SharingPlanFields, check_permission=check_plan_permission
 )
-EXPENSE = RecordType("expense", Expense, ExpenseFields, check_permission=check_weighted_members)
+EXPENSE = RecordType(
+    "expense",
+    Expense,
+    ExpenseFields,
+    check_permission=check_weighted_members,
+    optional_references=(Reference("plan_id", "sharing_plan"),),
+)
 SETTLEMENT = RecordType("settlement", Settlement, SettlementFields)

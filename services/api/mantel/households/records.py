@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
@@ -15,11 +16,11 @@ from mantel.sync.record_type import Author, FieldValues, RecordFields, RecordTyp
 
 MAX_MEMBER_COUNT = 30
 # Kosovo has no ISO 3166-1 code; XKX is the user-assigned code in common use.
-COUNTRY_CODES = frozenset(country.alpha_3 for country in pycountry.countries) | {"XKX"}
+ALPHA_2_BY_COUNTRY = {country.alpha_3: country.alpha_2 for country in pycountry.countries} | {"XKX": "XK"}
 
 
 def validate_country(code: str) -> str:
-    if code not in COUNTRY_CODES:
+    if code not in ALPHA_2_BY_COUNTRY:
         raise PydanticCustomError("unknown_country", "country must be an ISO 3166-1 alpha-3 code")
     return code
 
@@ -51,6 +52,14 @@ def check_member_capacity(household_id: UUID) -> None:
     )
     if (member_count or 0) >= MAX_MEMBER_COUNT:
         raise ConflictError("household_full", f"household_id={household_id} has {member_count} members")
+
+
+def check_member_references(author: Author, member_ids: Iterable[UUID]) -> None:
+    """Reject ids that are not members, for arrays and jsonb keys, which can have no foreign key."""
+    for member_id in set(member_ids) - author.known_member_ids:
+        # The member may have been created earlier in the same push.
+        if db.session.get(Member, (author.household_id, member_id), populate_existing=True) is None:
+            raise ConflictError("invalid_reference", f"member_id={member_id} is not in the household")
 
 
 def check_household_permission(author: Author, record_id: UUID, values: FieldValues) -> None:

@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import func
@@ -11,6 +12,7 @@ class Job(Base):
     """A table whose rows are background work. The broker carries only ids, and may lose them."""
 
     __abstract__ = True
+    MAX_ATTEMPT_COUNT: ClassVar[int] = 10
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())

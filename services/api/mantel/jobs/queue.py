@@ -5,7 +5,6 @@ from datetime import timedelta
 from typing import TYPE_CHECKING, TypeVar
 from uuid import UUID
 
-from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy import ColumnElement, and_, func, select, update
 
 from mantel.database import db, run_after_commit
@@ -21,7 +20,6 @@ logger = logging.getLogger(__name__)
 JobModel = TypeVar("JobModel", bound=Job)
 
 LEASE = timedelta(seconds=30)
-MAX_ATTEMPT_COUNT = 10
 
 
 def enqueue_job(job: Job, task: "JobTask") -> None:
@@ -33,7 +31,7 @@ def enqueue_job(job: Job, task: "JobTask") -> None:
 def publish_job(job_id: UUID, task: "JobTask") -> None:
     try:
         task.delay(job_id)
-    except BrokerError:
+    except Exception:
         logger.exception("The broker is unavailable; job_id=%s will be queued again", job_id)
 
 
@@ -53,10 +51,20 @@ def claim_job(model: type[JobModel], job_id: UUID) -> JobModel | None:
     return job
 
 
-def finish_job(job: Job) -> None:
+def renew_lease(job: Job, **values: object) -> None:
+    update_job(job, lease_expires_at=func.now() + LEASE, **values)
+
+
+def finish_job(job: Job, **values: object) -> bool:
+    return update_job(job, finished_at=func.now(), **values)
+
+
+def update_job(job: Job, **values: object) -> bool:
+    """Update the job's row and commit. Return False if the row has been deleted."""
     model = type(job)
-    db.session.execute(update(model).where(model.id == job.id).values(finished_at=func.now()))
+    job_id = db.session.scalar(update(model).where(model.id == job.id).values(values).returning(model.id))
     db.session.commit()
+    return job_id is not None
 
 
 def requeue_jobs(model: type[Job], task: "JobTask") -> None:
@@ -71,5 +79,5 @@ def match_claimable(model: type[Job]) -> ColumnElement[bool]:
         model.finished_at.is_(None),
         model.lease_expires_at <= func.now(),
         model.expires_at > func.now(),
-        model.attempt_count < MAX_ATTEMPT_COUNT,
+        model.attempt_count < model.MAX_ATTEMPT_COUNT,
     )

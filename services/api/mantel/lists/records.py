@@ -5,7 +5,7 @@ from pydantic import Field, StringConstraints
 
 from mantel.field_types import LongText, Name
 from mantel.lists.models import List, ListItem, ProductCode
-from mantel.sync.record_type import RecordFields, RecordType
+from mantel.sync.record_type import RecordFields, RecordType, Reference
 
 MAX_SAFE_JAVASCRIPT_INTEGER = 2**53 - 1
 
@@ -35,5 +35,7 @@ class ProductCodeFields(RecordFields, total=False):
 
 
 LIST = RecordType("list", List, ListFields)
-LIST_ITEM = RecordType("list_item", ListItem, ListItemFields, author_field="added_by", parent_field="list_id")
+LIST_ITEM = RecordType(
+    "list_item", ListItem, ListItemFields, author_field="added_by", parent=Reference("list_id", "list")
+)
 PRODUCT_CODE = RecordType("product_code", ProductCode, ProductCodeFields)

@@ -10,9 +10,10 @@ from jwt import ExpiredSignatureError, PyJWTError
 from pydantic import BaseModel, ValidationError
 from sqlalchemy import select
 
-from mantel.auth.guard import create_membership_error, create_session_error
+from mantel.auth.guard import create_membership_error
 from mantel.auth.models import DeviceSession
 from mantel.auth.schemas import Credential
+from mantel.auth.sessions import lock_session
 from mantel.database import db, match_any
 from mantel.errors import UnauthorizedError, UnprocessableError
 from mantel.households.models import Member
@@ -41,13 +42,7 @@ def authorize_socket(auth: object) -> SocketAccess:
         .where(Member.household_id == access.household_id, Member.user_id == access.user_id)
         .with_for_update(read=True, key_share=True)
     )
-    session_id = db.session.scalar(
-        select(DeviceSession.id)
-        .where(DeviceSession.id == access.session_id)
-        .with_for_update(read=True, key_share=True)
-    )
-    if session_id is None:
-        raise create_session_error(access.session_id)
+    lock_session(access.session_id)
     if member_id is None:
         raise create_membership_error(access.household_id)
     return access

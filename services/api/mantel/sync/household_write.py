@@ -66,12 +66,18 @@ class HouseholdWrite:
 
     def get_author(self, user_id: UUID) -> Author:
         """Check membership. A statement after the lock sees a removal that committed while waiting."""
-        member_id = db.session.scalar(
-            select(Member.id).where(Member.household_id == self.household_id, Member.user_id == user_id)
-        )
+        rows = db.session.execute(
+            select(Member.id, Member.user_id).where(Member.household_id == self.household_id)
+        ).all()
+        member_id = next((row.id for row in rows if row.user_id == user_id), None)
         if member_id is None:
             raise create_membership_error(self.household_id)
-        return Author(self.household_id, member_id, is_owner=member_id == self.owner_id)
+        return Author(
+            self.household_id,
+            member_id,
+            is_owner=member_id == self.owner_id,
+            known_member_ids=frozenset(row.id for row in rows),
+        )
 
     def load_versions(self, record_ids: Iterable[UUID]) -> None:
         rows = db.session.execute(

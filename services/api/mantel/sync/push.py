@@ -20,7 +20,14 @@ from mantel.sync.schemas import MAX_PUSH_CHANGE_COUNT, Change, Mutation, Rejecti
 MAX_LIVE_RECORD_COUNT = 200_000
 # Validation error types that the app explains to the user. Any other is reported as invalid_fields.
 SPECIFIC_REJECTION_CODES = frozenset(
-    {"end_before_start", "invalid_time_zone", "year_out_of_range", "zero_total_weight", "string_too_long"}
+    {
+        "end_before_start",
+        "invalid_recurrence",
+        "invalid_time_zone",
+        "year_out_of_range",
+        "zero_total_weight",
+        "string_too_long",
+    }
 )
 CHANGES_ADAPTER: TypeAdapter[list[Change]] = TypeAdapter(Annotated[list[Change], Field(min_length=1)])
 

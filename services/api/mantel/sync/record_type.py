@@ -18,7 +18,7 @@ FieldValues = dict[str, Any]
 
 
 class RecordModel(Base):
-    """A table of household records. Its key includes household_id, and so do its references."""
+    """A table of one household's rows. Its key includes household_id, and so do its references."""
 
     __abstract__ = True
 
@@ -28,10 +28,10 @@ class RecordModel(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
 
 
-def declare_reference(column_name: str, table_name: str) -> ForeignKeyConstraint:
+def declare_reference(column_name: str, table_name: str, ondelete: str | None = None) -> ForeignKeyConstraint:
     """Return a foreign key from `column_name` to a row of `table_name` in the same household."""
     return ForeignKeyConstraint(
-        ["household_id", column_name], [f"{table_name}.household_id", f"{table_name}.id"]
+        ["household_id", column_name], [f"{table_name}.household_id", f"{table_name}.id"], ondelete=ondelete
     )
 
 
@@ -47,6 +47,8 @@ class Author:
     household_id: UUID
     member_id: UUID
     is_owner: bool
+    # The household's members when the write began, removed ones included.
+    known_member_ids: frozenset[UUID]
 
     def require_ownership(self) -> None:
         if not self.is_owner:
@@ -55,6 +57,12 @@ class Author:
 
 def allow_any_member(_author: Author, _record_id: UUID, _values: FieldValues) -> None:
     """The permission check of a record type that every member may write."""
+
+
+@dataclass(frozen=True)
+class Reference:
+    field: str
+    type_name: str
 
 
 @dataclass(frozen=True)
@@ -68,8 +76,10 @@ class RecordType:
     read_only_fields: frozenset[str] = frozenset()
     # Set to the author's member id when a creating change omits it.
     author_field: str | None = None
-    # A reference whose target must exist for this record to be visible.
-    parent_field: str | None = None
+    # The record is hidden while its parent is deleted, and is erased with it.
+    parent: Reference | None = None
+    # References that become null when their target is erased.
+    optional_references: tuple[Reference, ...] = ()
 
     @cached_property
     def table(self) -> Table:

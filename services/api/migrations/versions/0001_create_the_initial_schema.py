@@ -60,6 +60,16 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "assistant_usage",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_assistant_usage_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "day", name=op.f("pk_assistant_usage")),
+    )
+    op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -74,6 +84,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
     )
     op.create_index(op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "lease_expires_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_exports_household_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_exports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exports")),
+    )
+    op.create_index(op.f("ix_exports_household_id"), "exports", ["household_id"], unique=False)
+    op.create_index(op.f("ix_exports_user_id"), "exports", ["user_id"], unique=False)
     op.create_table(
         "inventory_items",
         sa.Column("household_id", sa.Uuid(), nullable=False),
@@ -137,6 +170,18 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_members_user_id")),
         sa.PrimaryKeyConstraint("household_id", "id", name=op.f("pk_members")),
         sa.UniqueConstraint("user_id", name=op.f("uq_members_user_id")),
+    )
+    op.create_table(
+        "photos",
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "referenced_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_photos_household_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("household_id", "id", name=op.f("pk_photos")),
     )
     op.create_table(
         "processed_mutations",
@@ -333,6 +378,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("household_id", "id", name=op.f("pk_loyalty_cards")),
     )
     op.create_table(
+        "reminder_reports",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("synced_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("can_notify", sa.Boolean(), nullable=False),
+        sa.Column("can_trigger_alarms", sa.Boolean(), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["household_id", "member_id"],
+            ["members.household_id", "members.id"],
+            name=op.f("fk_reminder_reports_household_id_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_reminder_reports_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_reminder_reports")),
+    )
+    op.create_index(
+        op.f("ix_reminder_reports_household_id"), "reminder_reports", ["household_id"], unique=False
+    )
+    op.create_table(
         "settlements",
         sa.Column("household_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -403,6 +474,40 @@ def upgrade() -> None:
         ["household_id", "event_id"],
         unique=False,
     )
+    op.create_table(
+        "event_invites",
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.CHAR(length=32), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["household_id", "created_by"],
+            ["members.household_id", "members.id"],
+            name=op.f("fk_event_invites_household_id_created_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id", "event_id"],
+            ["events.household_id", "events.id"],
+            name=op.f("fk_event_invites_household_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id"],
+            ["households.id"],
+            name=op.f("fk_event_invites_household_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("household_id", "id", name=op.f("pk_event_invites")),
+        sa.UniqueConstraint("token", name=op.f("uq_event_invites_token")),
+    )
+    op.create_index(
+        op.f("ix_event_invites_household_id_event_id"),
+        "event_invites",
+        ["household_id", "event_id"],
+        unique=False,
+    )
     # households and members refer to each other, so this key follows both tables.
     op.create_foreign_key(
         "fk_households_id_owner_id",
@@ -417,10 +522,14 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_constraint("fk_households_id_owner_id", "households")
+    op.drop_index(op.f("ix_event_invites_household_id_event_id"), table_name="event_invites")
+    op.drop_table("event_invites")
     op.drop_index(op.f("ix_event_exclusions_household_id_event_id"), table_name="event_exclusions")
     op.drop_table("event_exclusions")
     op.drop_table("tasks")
     op.drop_table("settlements")
+    op.drop_index(op.f("ix_reminder_reports_household_id"), table_name="reminder_reports")
+    op.drop_table("reminder_reports")
     op.drop_table("loyalty_cards")
     op.drop_index(op.f("ix_list_items_household_id_list_id"), table_name="list_items")
     op.drop_table("list_items")
@@ -434,12 +543,17 @@ def downgrade() -> None:
     op.drop_table("recipes")
     op.drop_table("product_codes")
     op.drop_table("processed_mutations")
+    op.drop_table("photos")
     op.drop_table("members")
     op.drop_table("meal_slots")
     op.drop_table("lists")
     op.drop_table("inventory_items")
+    op.drop_index(op.f("ix_exports_user_id"), table_name="exports")
+    op.drop_index(op.f("ix_exports_household_id"), table_name="exports")
+    op.drop_table("exports")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_table("assistant_usage")
     op.drop_table("users")
     op.drop_table("rate_limit_counters")
     op.drop_index(op.f("ix_mailed_links_email"), table_name="mailed_links")
