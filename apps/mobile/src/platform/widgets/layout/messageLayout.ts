@@ -3,7 +3,7 @@ import { textSizes } from "@mantel/theme";
 import { createText, getRoleColor, type WidgetLayout, type WidgetNode, type WidgetSize } from "./nodes";
 
 export const HOME_URL = "mantel://home";
-const MIN_HEIGHT_FOR_TITLE = 130;
+const MIN_SIZE_FOR_TITLE = { width: 240, height: 130 };
 const MIN_WIDTH_FOR_LARGE_TITLE = 160;
 
 interface MessageLayoutOptions {
@@ -14,7 +14,7 @@ interface MessageLayoutOptions {
   size: WidgetSize;
 }
 
-/** The empty, signed-out and out-of-date states. A short widget keeps only the hint, which says what to do. */
+/** The empty, signed-out and out-of-date states. A small widget keeps only the hint, which says what to do. */
 export function buildMessageLayout({
   header,
   heading,
@@ -25,10 +25,12 @@ export function buildMessageLayout({
   const { fontSize } = size.width >= MIN_WIDTH_FOR_LARGE_TITLE ? textSizes.body : textSizes.bodySmall;
   const title = createText(message.title, { font: "bold", size: fontSize, maxLines: 2 });
   const hint = createText(message.hint, { color: getRoleColor("textMuted"), maxLines: 2 });
+  const compactHint = { ...hint, size: textSizes.caption.fontSize, maxLines: 3 };
+  const hasRoomForTitle = size.width >= MIN_SIZE_FOR_TITLE.width || size.height >= MIN_SIZE_FOR_TITLE.height;
   return {
     background: getRoleColor("surface"),
     url,
     label: `${heading}. ${message.title}. ${message.hint}`,
-    children: [header, { type: "spacer" }, ...(size.height >= MIN_HEIGHT_FOR_TITLE ? [title] : []), hint],
+    children: [header, { type: "spacer" }, ...(hasRoomForTitle ? [title, hint] : [compactHint])],
   };
 }

@@ -1,0 +1,72 @@
+import {
+  createDay,
+  createSnapshot,
+  createTimedEvent,
+  SAMPLE_NOW,
+  SAMPLE_SOURCES,
+} from "../../../../../../dev/widgets/sampleSnapshots";
+import { formatWallClock, listDates, MINUTE_MS, parseWallClock } from "../../../common/dates";
+import { WIDGET_NAMES } from "../types";
+
+import { buildTimeline } from "./buildTimeline";
+
+const findLabelAt = (timeline, time) =>
+  timeline.findLast(({ date }) => date <= new Date(time)).props.medium.label;
+
+test("has an entry for now, for each event's end and for midnight", () => {
+  const timeline = buildTimeline("EventsWidget", SAMPLE_SOURCES.planned, SAMPLE_NOW);
+
+  expect(timeline.map(({ date }) => date.toTimeString().slice(0, 5))).toEqual([
+    "14:20",
+    "15:45",
+    "18:30",
+    "20:30",
+    "20:45",
+    "21:15",
+    "00:00",
+  ]);
+});
+
+test("ends with the out-of-date state when the snapshot runs out", () => {
+  const timeline = buildTimeline("MealWidget", SAMPLE_SOURCES.planned, SAMPLE_NOW);
+
+  expect(findLabelAt(timeline, "2027-03-24T00:00")).toContain("Open Mantel to update");
+});
+
+test("turns the date over for 60 days, and then shows no wrong date", () => {
+  const timeline = buildTimeline("DateWidget", "signedOut", SAMPLE_NOW);
+
+  expect(findLabelAt(timeline, "2027-05-21T23:59")).toBe("Friday 21 May");
+  expect(findLabelAt(timeline, "2027-05-22T00:00")).toContain("Open Mantel to update");
+});
+
+describe("with 30 events a day", () => {
+  const dates = listDates({ startDate: "2027-03-23", endDate: "2027-04-05" });
+  const timedEvents = dates.flatMap((date) =>
+    Array.from({ length: 30 }, (_, index) => {
+      const time = formatWallClock(parseWallClock(`${date}T08:00`) + index * 20 * MINUTE_MS);
+      return createTimedEvent(date, time, time);
+    }),
+  );
+  const snapshot = createSnapshot({
+    days: Object.fromEntries(dates.map((date) => [date, createDay()])),
+    timedEvents,
+  });
+  const timeline = buildTimeline("EventsWidget", snapshot, SAMPLE_NOW);
+
+  test("bounds the entry count", () => {
+    expect(timeline.length).toBeLessThanOrEqual(115);
+  });
+
+  test("still turns over on the last day", () => {
+    expect(findLabelAt(timeline, "2027-04-05T00:00")).toContain("08:00, 2027-04-05");
+  });
+});
+
+test("holds no null or undefined, which a property list cannot store", () => {
+  const timelines = WIDGET_NAMES.flatMap((name) =>
+    Object.values(SAMPLE_SOURCES).map((source) => buildTimeline(name, source, SAMPLE_NOW)),
+  );
+
+  expect(JSON.stringify(timelines, (_, value) => value ?? null)).not.toContain("null");
+});
