@@ -1,0 +1,26 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { IOSConfig, withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from "expo/config-plugins";
+
+const INTENT_FILE = "SnoozeAlarmIntent.swift";
+
+/** The iOS half of the alarm module's setup. Gradle merges the Android half from the module's manifest. */
+const withAlarms: ConfigPlugin = (config) => {
+  config = withInfoPlist(config, (mod) => {
+    mod.modResults.NSAlarmKitUsageDescription =
+      "Mantel rings for the events that have an alarm, even in Silent mode and during a Focus.";
+    return mod;
+  });
+  config = withEntitlementsPlist(config, (mod) => {
+    mod.modResults["com.apple.developer.usernotifications.time-sensitive"] = true;
+    return mod;
+  });
+  return IOSConfig.XcodeProjectFile.withBuildSourceFile(config, {
+    filePath: INTENT_FILE,
+    contents: readFileSync(path.join(__dirname, INTENT_FILE), "utf8"),
+    overwrite: true,
+  });
+};
+
+export default withAlarms;

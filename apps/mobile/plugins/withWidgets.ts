@@ -1,0 +1,75 @@
+import { withPlugins, type ConfigPlugin } from "expo/config-plugins";
+import type { Widget as AndroidWidget } from "react-native-android-widget";
+
+import type { WidgetName } from "../src/platform/widgets/types";
+
+const UPDATE_PERIOD_MS = 30 * 60_000;
+
+interface WidgetDeclaration {
+  name: WidgetName;
+  label: string;
+  description: string;
+  /** The default width on Android, in launcher cells. */
+  cellWidth: number;
+  iosFamilies: ("systemSmall" | "systemMedium")[];
+}
+
+const WIDGETS: WidgetDeclaration[] = [
+  {
+    name: "DateWidget",
+    label: "Date",
+    description: "Today’s date, one tap from the calendar.",
+    cellWidth: 2,
+    iosFamilies: ["systemSmall"],
+  },
+  {
+    name: "EventsWidget",
+    label: "Today",
+    description: "What’s still to come today, and for whom.",
+    cellWidth: 4,
+    iosFamilies: ["systemMedium", "systemSmall"],
+  },
+  {
+    name: "MealWidget",
+    label: "Meal",
+    description: "What’s planned for lunch and dinner.",
+    cellWidth: 2,
+    iosFamilies: ["systemSmall", "systemMedium"],
+  },
+];
+
+function toAndroidWidget({ name, label, description, cellWidth }: WidgetDeclaration): AndroidWidget {
+  return {
+    name,
+    label,
+    description,
+    // Before Android 12, a launcher derives the cell count from the minimum size.
+    minWidth: `${70 * cellWidth - 30}dp`,
+    minHeight: "110dp",
+    targetCellWidth: cellWidth,
+    targetCellHeight: 2,
+    resizeMode: "horizontal|vertical",
+    previewImage: `./assets/widgets/${name}.png`,
+    updatePeriodMillis: UPDATE_PERIOD_MS,
+  };
+}
+
+/** Declares the same three widgets to both platforms. */
+const withWidgets: ConfigPlugin = (config) => {
+  const appId = config.ios?.bundleIdentifier;
+  const iosWidgets = WIDGETS.map(({ name, label, description, iosFamilies }) => ({
+    name,
+    displayName: label,
+    description,
+    ios: { supportedFamilies: iosFamilies, contentMarginsDisabled: true },
+  }));
+  return withPlugins(config, [
+    ["react-native-android-widget", { widgets: WIDGETS.map(toAndroidWidget) }],
+    [
+      "expo-widgets",
+      { widgets: iosWidgets, bundleIdentifier: `${appId}.widgets`, groupIdentifier: `group.${appId}` },
+    ],
+  ]);
+};
+
+export default withWidgets;
