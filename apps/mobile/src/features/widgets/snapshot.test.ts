@@ -1,0 +1,121 @@
+import { getAccentHex } from "@mantel/theme";
+
+import { buildRecord, buildRecords, buildSchedule, NOW, REGION } from "../../../test/records";
+import { buildTimeline } from "../../platform/widgets/ios/buildTimeline";
+import { buildWidgetLayout } from "../../platform/widgets/layout/buildWidgetLayout";
+import { parseSnapshot } from "../../platform/widgets/parseSnapshot";
+import { WIDGET_NAMES } from "../../platform/widgets/types";
+
+import { buildWidgetSnapshot } from "./snapshot";
+
+const buildSnapshot = (records, now = NOW) => buildWidgetSnapshot(buildRecords(records), now, REGION);
+const weekly = { recurrence_rule: "FREQ=WEEKLY" };
+
+test("covers 14 days from the local date", () => {
+  const dates = Object.keys(buildSnapshot([], Date.parse("2027-03-22T23:30:00Z")).days);
+
+  expect([dates.length, dates[0], dates.at(-1)]).toEqual([14, "2027-03-23", "2027-04-05"]);
+});
+
+test("does not change during a day", () => {
+  const records = [buildRecord("event")];
+
+  expect(buildSnapshot(records, Date.parse("2027-03-23T22:59:00Z"))).toEqual(buildSnapshot(records));
+});
+
+test("gives an event the color and name of its first participant", () => {
+  const snapshot = buildSnapshot([
+    buildRecord("member", { id: "ana" }),
+    buildRecord("member", { id: "dani", display_name: "Dani", color: getAccentHex("rose") }),
+    buildRecord("event", { participant_ids: ["dani", "ana"] }),
+  ]);
+
+  expect(snapshot.timedEvents).toMatchObject([{ participants: "Dani +1", tone: "rose" }]);
+});
+
+test("gives an event for everyone the primary color and no name", () => {
+  expect(buildSnapshot([buildRecord("event")]).timedEvents).toMatchObject([
+    { participants: "", tone: "primary" },
+  ]);
+});
+
+test("shortens a long name", () => {
+  const snapshot = buildSnapshot([
+    buildRecord("member", { id: "gran", display_name: "Grandmother Wilhelmina" }),
+    buildRecord("event", { participant_ids: ["gran"] }),
+  ]);
+
+  expect(snapshot.timedEvents[0].participants).toBe("Grandmother…");
+});
+
+test("lists an all-day event on each of its days", () => {
+  const { days } = buildSnapshot([
+    buildRecord("event", { schedule: buildSchedule("2027-03-20", "2027-03-24") }),
+  ]);
+
+  expect(Object.keys(days).filter((date) => days[date].allDayEvents.length > 0)).toEqual([
+    "2027-03-23",
+    "2027-03-24",
+  ]);
+});
+
+test("leaves out a cancelled occurrence", () => {
+  const snapshot = buildSnapshot([
+    buildRecord("event", {
+      id: "swim",
+      schedule: buildSchedule("2027-03-02T17:00", "2027-03-02T18:00", weekly),
+    }),
+    buildRecord("event_exclusion", { event_id: "swim", date: "2027-03-23" }),
+  ]);
+
+  expect(snapshot.timedEvents.map(({ startAt }) => new Date(startAt).toISOString())).toEqual([
+    "2027-03-30T15:00:00.000Z",
+  ]);
+});
+
+test("names a meal after its recipe's current name", () => {
+  const snapshot = buildSnapshot([
+    buildRecord("recipe", { id: "risotto", name: "Pumpkin risotto" }),
+    buildRecord("meal_slot", { content: { recipe_id: "risotto", free_text: "Risotto" } }),
+  ]);
+
+  expect(snapshot.days["2027-03-23"].dinner).toBe("Pumpkin risotto");
+});
+
+test("holds no notes or locations", () => {
+  const snapshot = buildSnapshot([buildRecord("event", { notes: "private", location: "private" })]);
+
+  expect(JSON.stringify(snapshot)).not.toContain("private");
+});
+
+describe("with the app closed and offline for three days", () => {
+  const snapshot = buildSnapshot([
+    buildRecord("event"),
+    buildRecord("event", {
+      title: "Choir",
+      schedule: buildSchedule("2027-03-19T19:00", "2027-03-19T20:00", weekly),
+    }),
+    buildRecord("meal_slot"),
+    buildRecord("meal_slot", { date: "2027-03-26", content: { recipe_id: null, free_text: "Pizza" } }),
+  ]);
+  const friday = new Date("2027-03-26T00:00");
+  const expectedLabels = ["Friday 26 March", "Today. 19:00, Choir", "Dinner: Pizza"];
+
+  test("Android draws the right date, events and meal from storage", () => {
+    const source = parseSnapshot(JSON.stringify(snapshot));
+    const labels = WIDGET_NAMES.map(
+      (name) => buildWidgetLayout(name, source, friday, { width: 163, height: 163 }).label,
+    );
+
+    expect(labels).toEqual(expectedLabels);
+  });
+
+  test("the iOS timeline has the right date, events and meal", () => {
+    const labels = WIDGET_NAMES.map(
+      (name) =>
+        buildTimeline(name, snapshot, new Date(NOW)).findLast(({ date }) => date <= friday).props.small.label,
+    );
+
+    expect(labels).toEqual(expectedLabels);
+  });
+});

@@ -1,0 +1,67 @@
+import type { EventRecord, Records } from "@mantel/sync";
+
+import { addDays, convertToDate, listDates } from "../../common/dates";
+import type { Region } from "../../common/formatter";
+import {
+  SNAPSHOT_VERSION,
+  type SnapshotDay,
+  type SnapshotEvent,
+  type WidgetSnapshot,
+} from "../../platform/widgets/types";
+import { findMembers, getMemberTone } from "../members/logic";
+import { groupOccurrencesByDate, listOccurrences } from "../schedule/logic";
+
+export const SNAPSHOT_DAY_COUNT = 14;
+const MAX_NAME_LENGTH = 12;
+
+/** Returns "Dani" or "Dani +2", short enough to leave the row to the title. */
+function abbreviateNames([firstName, ...otherNames]: string[]): string {
+  const letters = [...(firstName ?? "")];
+  const name =
+    letters.length > MAX_NAME_LENGTH
+      ? `${letters.slice(0, MAX_NAME_LENGTH - 1).join("")}…`
+      : letters.join("");
+  return otherNames.length > 0 ? `${name} +${otherNames.length}` : name;
+}
+
+function describeEvent(records: Records, event: EventRecord): SnapshotEvent {
+  const participants = findMembers(records.member, event.participant_ids);
+  return {
+    title: event.title,
+    participants: abbreviateNames(participants.map((member) => member.display_name)),
+    tone: getMemberTone(participants[0]),
+  };
+}
+
+/** Returns what the widgets need for today and the following 13 days. It is the same all day. */
+export function buildWidgetSnapshot(records: Records, now: number, region: Region): WidgetSnapshot {
+  const today = convertToDate(now, region.timeZone);
+  const range = { startDate: today, endDate: addDays(today, SNAPSHOT_DAY_COUNT - 1) };
+  const occurrences = listOccurrences(records, range, region.timeZone);
+  const allDayByDate = groupOccurrencesByDate(
+    occurrences.filter(({ isAllDay }) => isAllDay),
+    range,
+  );
+
+  const days: Record<string, SnapshotDay> = {};
+  for (const date of listDates(range)) {
+    const allDayEvents = (allDayByDate.get(date) ?? []).map(({ event }) => describeEvent(records, event));
+    days[date] = { allDayEvents, lunch: null, dinner: null };
+  }
+  for (const { date, slot, content } of records.meal_slot.values()) {
+    const day = days[date];
+    if (day) {
+      day[slot] = (content.recipe_id && records.recipe.get(content.recipe_id)?.name) || content.free_text;
+    }
+  }
+
+  return {
+    version: SNAPSHOT_VERSION,
+    days,
+    timedEvents: occurrences
+      .filter(({ isAllDay }) => !isAllDay)
+      .map(({ event, start, end }) => ({ ...describeEvent(records, event), startAt: start, endAt: end })),
+    timeZone: region.timeZone,
+    uses24HourClock: region.uses24HourClock,
+  };
+}
