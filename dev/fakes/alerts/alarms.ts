@@ -59,7 +59,9 @@ export function createFakeAlarms(
     isFailing: false,
     async replaceAlarms(alarms) {
       if (fake.isFailing) throw new Error("replaceAlarms failed: isFailing=true");
-      fake.planned = alarms.filter(({ key }) => !deliveredKeys.has(key));
+      const isDue = ({ triggerAt }: Alarm): boolean => triggerAt <= getNow();
+      const upcoming = alarms.filter((alarm) => !isDue(alarm) && !deliveredKeys.has(alarm.key));
+      fake.planned = [...fake.planned.filter(isDue), ...upcoming];
       return { firstOmittedAt: null };
     },
     async clearAlarms() {

@@ -1,14 +1,19 @@
+import { selectEarliest } from "../notifications/budget";
+
 import { getAndroidModule } from "./nativeModule";
 import type { AlarmService } from "./types";
+
+/** The module registers only the earliest alarm, but writes all of them to a file at each trigger. */
+const STORED_ALARM_QUOTA = 500;
 
 export function createAndroidAlarms(): AlarmService {
   const native = getAndroidModule();
   return {
     platform: "android",
     async replaceAlarms(alarms) {
-      await native.replaceAlarms(alarms);
-      // The module stores the whole plan and registers only its earliest alarm, so there is no limit.
-      return { firstOmittedAt: null };
+      const { selected, firstOmittedAt } = selectEarliest(alarms, STORED_ALARM_QUOTA, Date.now());
+      await native.replaceAlarms(selected);
+      return { firstOmittedAt };
     },
     clearAlarms: () => native.clearAlarms(),
     scheduleTestAlarm: (alarm) => native.scheduleTestAlarm(alarm),

@@ -37,7 +37,7 @@ export type ReliabilityStatus = Partial<Record<ReliabilityCheck, boolean>>;
 
 export interface AlarmService {
   platform: "android" | "ios";
-  /** Replaces the planned alarms. Snoozed, ringing and test alarms are kept. */
+  /** Plans the earliest future `alarms` that fit. Snoozed, ringing and test alarms are kept. */
   replaceAlarms(alarms: Alarm[]): Promise<ScheduleResult>;
   /** Removes every alarm, including snoozed and ringing ones. */
   clearAlarms(): Promise<void>;
