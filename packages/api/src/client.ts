@@ -12,9 +12,9 @@ export interface Tokens {
 
 export interface SessionCredentials {
   tokens: Tokens;
-  onRefresh: (tokens: Tokens) => void;
+  onRefresh?: (tokens: Tokens) => void;
   /** Called when the server no longer accepts the session. */
-  onRevoke: () => void;
+  onRevoke?: () => void;
 }
 
 type Method = "get" | "post" | "put" | "delete";
@@ -72,7 +72,7 @@ export class ApiClient {
       return await this.sendWithRefresh(request);
     } catch (error) {
       if (error instanceof ApiError && error.status === 401) {
-        this.credentials?.onRevoke();
+        this.credentials?.onRevoke?.();
       }
       throw error;
     }
@@ -100,7 +100,7 @@ export class ApiClient {
   private async refreshTokens(): Promise<void> {
     const request = { method: "post", url: "/api/auth/refresh", timeoutMs: DEFAULT_TIMEOUT_MS };
     this.tokens = (await this.sendOnce(request, this.tokens?.refresh_token)) as Tokens;
-    this.credentials?.onRefresh(this.tokens);
+    this.credentials?.onRefresh?.(this.tokens);
   }
 
   private async sendOnce(request: Omit<HttpRequest, "token">, token: string | undefined): Promise<unknown> {

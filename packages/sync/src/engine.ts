@@ -7,7 +7,6 @@ import { applyMutations } from "./overlay";
 import type { RecordReference } from "./records";
 import { Replica } from "./replica";
 import {
-  getOutboxPrefix,
   getScopePrefix,
   type KeyValueStorage,
   MAX_VALUE_LENGTH,
@@ -69,7 +68,7 @@ export class SyncEngine {
   private constructor(private readonly options: SyncEngineOptions) {
     const prefix = getScopePrefix(options.scope);
     this.replica = new Replica(options.storage, `${prefix}replica/`);
-    this.outbox = new Outbox(options.storage, getOutboxPrefix(options.scope));
+    this.outbox = new Outbox(options.storage, `${prefix}outbox/`);
   }
 
   static async open(options: SyncEngineOptions): Promise<SyncEngine> {

@@ -12,35 +12,35 @@ export interface SyncScope {
   householdId: string;
 }
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** A UTF-16 code unit takes at most 3 bytes of UTF-8, so a value of this length stays below 256 KB. */
 export const MAX_VALUE_LENGTH = 80_000;
 
 export class StorageError extends Error {}
 
-export function getUserPrefix(userId: string): string {
-  return `v${STORAGE_FORMAT_VERSION}/${userId}/`;
-}
+const ROOT_PREFIX = `v${STORAGE_FORMAT_VERSION}/`;
 
 /** Returns the prefix of all keys that hold data of one user in one household. */
 export function getScopePrefix({ userId, householdId }: SyncScope): string {
-  return `${getUserPrefix(userId)}${householdId}/`;
+  return `${ROOT_PREFIX}${userId}/${householdId}/`;
 }
 
-export function getOutboxPrefix(scope: SyncScope): string {
-  return `${getScopePrefix(scope)}outbox/`;
-}
-
-/** Removes the keys of `scope`. The checkpoint goes first, so an interrupted call leaves no partial replica in use. */
-export async function eraseScope(
+/**
+ * Removes all household data except that of the signed-in user's current household. Other users'
+ * outboxes stay, to be sent when they sign in again.
+ */
+export async function pruneStorage(
   storage: KeyValueStorage,
-  scope: SyncScope,
-  { keepsOutbox }: { keepsOutbox: boolean },
+  current: { userId: string | null; householdId: string | null },
 ): Promise<void> {
-  const keys = await listKeys(storage, getScopePrefix(scope));
-  await storage.multiRemove(keys.filter((key) => key.endsWith("/checkpoint")));
-  await storage.multiRemove(keys.filter((key) => !(keepsOutbox && key.startsWith(getOutboxPrefix(scope)))));
+  const obsoleteKeys = (await listKeys(storage, ROOT_PREFIX)).filter((key) => {
+    const [, userId, householdId, section] = key.split("/");
+    return userId === current.userId ? householdId !== current.householdId : section !== "outbox";
+  });
+  // Checkpoints go first, so that an interrupted call leaves no partial replica that looks complete.
+  await storage.multiRemove(obsoleteKeys.filter((key) => key.endsWith("/checkpoint")));
+  await storage.multiRemove(obsoleteKeys);
 }
 
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {

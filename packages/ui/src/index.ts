@@ -3,6 +3,7 @@ export * from "./actions/Chip";
 export * from "./actions/Fab";
 export * from "./actions/IconButton";
 export * from "./actions/SegmentedControl";
+export * from "./actions/Tile";
 export * from "./base/Icon";
 export * from "./base/Text";
 export * from "./base/Touchable";

@@ -23,6 +23,10 @@ export const commonStrings = {
     confirm: "Discard",
     cancel: "Keep editing",
   },
+  deletedWhileEditing: {
+    title: "Someone just deleted this",
+    message: "Saving brings it back with your changes.",
+  },
   deleted: {
     title: "This is gone",
     hint: "Someone in your household deleted it.",

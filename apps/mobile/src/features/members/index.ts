@@ -1,0 +1,4 @@
+export * from "./hooks";
+export * from "./logic";
+export * from "./MemberAvatar";
+export * from "./MemberChip";

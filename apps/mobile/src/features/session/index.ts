@@ -1,0 +1,3 @@
+export * from "./DateChip";
+export * from "./hooks";
+export * from "./logic";

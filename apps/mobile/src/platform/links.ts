@@ -1,0 +1,24 @@
+import * as Linking from "expo-linking";
+import { Platform } from "react-native";
+
+export interface Links {
+  /** The URL that launched the app, if any. */
+  getInitialUrl: () => Promise<string | null>;
+  subscribe: (listener: (url: string) => void) => () => void;
+  /** Rejects if the device has no maps app. */
+  openMaps: (location: string) => Promise<void>;
+  openSettings: () => Promise<void>;
+}
+
+export const links: Links = {
+  getInitialUrl: Linking.getInitialURL,
+  subscribe(listener) {
+    const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+  async openMaps(location) {
+    const baseUrl = Platform.OS === "ios" ? "maps:" : "geo:0,0";
+    await Linking.openURL(`${baseUrl}?q=${encodeURIComponent(location)}`);
+  },
+  openSettings: Linking.openSettings,
+};
