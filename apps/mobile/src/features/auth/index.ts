@@ -1,0 +1,3 @@
+export { checkNewPassword } from "./credentials";
+export * from "./PasswordField";
+export * from "./SignedOutFlow";

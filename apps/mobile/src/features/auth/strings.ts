@@ -1,0 +1,50 @@
+export const strings = {
+  appName: "Mantel",
+  tagline: "Your family’s day, in one place.",
+  email: "E-mail",
+  emailPlaceholder: "name@example.com",
+  password: "Password",
+  passwordHint: "At least 8 characters.",
+  showPassword: "Show password",
+  hidePassword: "Hide password",
+  forgotPassword: "Forgot password?",
+  signIn: "Sign in",
+  sendLink: "E-mail me a link",
+  newHere: "New here?",
+  createAccount: "Create an account",
+  signUp: {
+    title: "Create your account",
+    hint: "Next, you start a household or join one.",
+    submit: "Create account",
+  },
+  revoked: {
+    title: "You’ve been signed out",
+    message: "Sign in again, and any unsent changes will be sent.",
+  },
+  linkSent: {
+    title: "Check your e-mail",
+    hint: (email: string) => `We sent a link to ${email}. Open it on this phone within 15 minutes.`,
+    passwordHint: "Once you’re in, you can set a new password in Settings.",
+    resend: "Send it again",
+    resent: "We sent a new link.",
+    changeAddress: "Use another address",
+  },
+  link: {
+    pending: { title: "Signing you in", hint: "This only takes a moment." },
+    expired: { title: "Link expired", hint: "A link works once, for 15 minutes. Ask for a new one." },
+    failedTitle: "Couldn’t sign you in",
+    backToSignIn: "Back to sign-in",
+  },
+  validation: {
+    emailRequired: "Enter your e-mail address.",
+    emailInvalid: "That doesn’t look like an e-mail address. Check it for typos.",
+    passwordRequired: "Enter your password, or ask for a link.",
+    passwordTooShort: (minLength: number) => `Use at least ${minLength} characters.`,
+    passwordTooLong: (maxLength: number) =>
+      `That’s too long. Use up to ${maxLength} characters; accents and emoji count as more.`,
+  },
+  errors: {
+    invalid_credentials: "That e-mail and password don’t match. Try again, or ask for a link.",
+    email_taken: "This address already has an account. Sign in instead.",
+  },
+};

@@ -1,0 +1,100 @@
+import { EmptyState, IconTile, Row, RowGroup, Screen, Section, Stack } from "@mantel/ui";
+import { type ReactElement, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { IsoDate } from "../../common/dates";
+import { useAppNavigation } from "../../common/navigation";
+import { MealRow } from "../meals";
+import { useCurrentMembers } from "../members";
+import { ReliabilityBanner } from "../reminders";
+import { OccurrenceRow } from "../schedule";
+import { useActiveHousehold, useFormatter, useNow } from "../session";
+import { SyncStatus, useRecords } from "../sync";
+
+import { GetStarted } from "./GetStarted";
+import { type AgendaEntry, buildHomeData, countRemaining } from "./homeData";
+import { HomeToolbar } from "./HomeToolbar";
+import { RemainingSection } from "./RemainingSection";
+import { strings } from "./strings";
+
+export function HomeScreen(): ReactElement {
+  const records = useRecords();
+  const { memberId } = useActiveHousehold();
+  const formatter = useFormatter();
+  const now = useNow();
+  const data = useMemo(
+    () => buildHomeData(records, memberId, now, formatter.region.timeZone),
+    [records, memberId, now, formatter],
+  );
+  const { today, tomorrow, todayEntries, tomorrowEntries, meals } = data;
+  const hasEvents = records.event.size > 0;
+  const isAlone = useCurrentMembers().length === 1;
+
+  return (
+    <Screen toolbar={<HomeToolbar />}>
+      <SyncStatus />
+      <ReliabilityBanner />
+      <Section variant="title" title={strings.today} detail={formatter.formatDate(today, "full")}>
+        <RowGroup>
+          {hasEvents ? renderAgenda(todayEntries, today, strings.noEvents.today) : <FirstEventPrompt />}
+          {meals.map((meal) => (
+            <MealRow key={meal.slot} date={today} slot={meal.slot} meal={meal} />
+          ))}
+          {hasEvents && !meals.some(({ slot }) => slot === "dinner") ? (
+            <MealRow date={today} slot="dinner" />
+          ) : null}
+        </RowGroup>
+      </Section>
+      {hasEvents ? (
+        <Section title={strings.tomorrow} detail={formatter.formatWeekdayAndDay(tomorrow)}>
+          <RowGroup>{renderAgenda(tomorrowEntries, tomorrow, strings.noEvents.tomorrow)}</RowGroup>
+        </Section>
+      ) : null}
+      {hasEvents || countRemaining(data) > 0 ? <RemainingSection data={data} /> : null}
+      {!hasEvents || isAlone ? <GetStarted /> : null}
+    </Screen>
+  );
+}
+
+/** Returns rows rather than a component, because RowGroup divides only its direct children. */
+function renderAgenda(entries: AgendaEntry[], date: IsoDate, emptyTitle: string): ReactElement[] {
+  if (entries.length === 0) {
+    return [<FreeDayRow key="free" date={date} title={emptyTitle} />];
+  }
+  return entries.map((entry) => <OccurrenceRow key={entry.occurrence.key} date={date} {...entry} />);
+}
+
+function FreeDayRow({ date, title }: { date: IsoDate; title: string }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Row
+      leading={
+        <View style={styles.leading}>
+          <IconTile icon="sunny" tone="neutral" />
+        </View>
+      }
+      title={title}
+      subtitle={strings.noEvents.hint}
+      hasChevron
+      onPress={() => navigation.navigate("EventEditor", { start: date })}
+    />
+  );
+}
+
+function FirstEventPrompt(): ReactElement {
+  const navigation = useAppNavigation();
+  const { title, hint, action } = strings.firstEvent;
+  return (
+    <Stack padding="sm">
+      <EmptyState
+        motif="clock"
+        title={title}
+        hint={hint}
+        action={{ icon: "add", label: action, onPress: () => navigation.navigate("EventEditor", {}) }}
+      />
+    </Stack>
+  );
+}
+
+// As wide as an event row's time column, so that the titles align.
+const styles = StyleSheet.create({ leading: { width: 60 } });

@@ -1,0 +1,5 @@
+import type { TabDefinitions } from "../../common/navigation";
+
+import { HomeScreen } from "./HomeScreen";
+
+export const homeTabs: TabDefinitions = { Home: HomeScreen };

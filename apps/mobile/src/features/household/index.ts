@@ -1,0 +1,3 @@
+export * from "./HouseholdSetupScreen";
+export * from "./logic";
+export * from "./routes";

@@ -1,0 +1,2 @@
+export { findCountry, getCurrency } from "./countries";
+export { formatInviteCode } from "./profile";

@@ -1,0 +1,5 @@
+import type { TabDefinitions } from "../../common/navigation";
+
+import { MoreScreen } from "./MoreScreen";
+
+export const moreTabs: TabDefinitions = { More: MoreScreen };

@@ -1,0 +1,162 @@
+import { limits } from "@mantel/api";
+import { createRecord, restoreRecord, type TaskRecord, updateRecord } from "@mantel/sync";
+import { Chip, ChipGroup, Row, RowGroup, Section, SwitchRow, TextField } from "@mantel/ui";
+import { type ReactElement, useState } from "react";
+
+import { addDays, type IsoDate } from "../../common/dates";
+import type { ScreenProps } from "../../common/navigation";
+import { DeletedScreen, EditorScreen } from "../../common/StackScreen";
+import { cleanLine } from "../../common/text";
+import { useEditor } from "../../common/useEditor";
+import { checkRequiredText } from "../../common/validation";
+import { MemberChip, useCurrentMembers } from "../members";
+import { alignRecurrenceRule } from "../schedule";
+import { useActiveHousehold, useDatePicker, useFormatter, useServices, useToday } from "../session";
+import { useDeleteWithUndo, useMutate, useRecord } from "../sync";
+
+import { strings } from "./strings";
+import { useTaskToggle } from "./useTaskToggle";
+
+const { editor } = strings;
+
+export function TaskEditorScreen({ route }: ScreenProps<"TaskEditor">): ReactElement {
+  const { taskId } = route.params;
+  const [original] = useState(useRecord("task", taskId));
+  return taskId && !original ? <DeletedScreen /> : <TaskEditor original={original} />;
+}
+
+function TaskEditor({ original }: { original: TaskRecord | undefined }): ReactElement {
+  const { createId } = useServices();
+  const { memberId } = useActiveHousehold();
+  const members = useCurrentMembers();
+  const mutate = useMutate();
+  const toggleTask = useTaskToggle();
+  const deleteWithUndo = useDeleteWithUndo();
+  const current = useRecord("task", original?.id);
+  const { draft, update, errors, validate, close } = useEditor(
+    () => ({
+      title: original?.title ?? "",
+      assignee_id: original ? original.assignee_id : memberId,
+      due_date: original?.due_date ?? null,
+      recurrence_rule: original?.recurrence_rule ?? null,
+      done: original?.done ?? false,
+    }),
+    ({ title }) => ({ title: checkRequiredText(title, limits.TaskFields.title, editor.titleRequired) }),
+  );
+
+  function setDueDate(due_date: IsoDate | null): void {
+    const rule = draft.recurrence_rule;
+    update({
+      due_date,
+      recurrence_rule: rule && due_date && alignRecurrenceRule(rule, draft.due_date ?? due_date, due_date),
+    });
+  }
+
+  function saveTask(): void {
+    if (!validate()) {
+      return;
+    }
+    const { done, ...fields } = { ...draft, title: cleanLine(draft.title) };
+    if (original) {
+      mutate([updateRecord(original, fields), ...(current ? [] : [restoreRecord(original)])]);
+      if (done !== original.done) {
+        toggleTask({ ...original, ...fields });
+      }
+    } else {
+      mutate([createRecord("task", createId(), { ...fields, done: false, done_at: null })]);
+    }
+    close();
+  }
+
+  return (
+    <EditorScreen
+      title={original ? editor.editTitle : editor.newTitle}
+      onSave={saveTask}
+      isRecordDeleted={original && !current}
+    >
+      <TextField
+        label={editor.title}
+        isLabelHidden
+        variant="heading"
+        placeholder={editor.titlePlaceholder}
+        autoFocus={!original}
+        returnKeyType="done"
+        value={draft.title}
+        onChangeText={(title) => update({ title })}
+        error={errors.title}
+      />
+      <Section title={editor.who} variant="label">
+        <ChipGroup>
+          <Chip
+            label={strings.anyone}
+            isSelected={!members.some(({ id }) => id === draft.assignee_id)}
+            onPress={() => update({ assignee_id: null })}
+          />
+          {members.map((member) => (
+            <MemberChip
+              key={member.id}
+              member={member}
+              isSelected={member.id === draft.assignee_id}
+              onPress={() => update({ assignee_id: member.id })}
+            />
+          ))}
+        </ChipGroup>
+      </Section>
+      <Section title={editor.due} variant="label">
+        <DueDateChips value={draft.due_date} onChange={setDueDate} />
+      </Section>
+      {original ? (
+        <RowGroup>
+          <SwitchRow
+            icon="checkmark-circle-outline"
+            title={editor.done}
+            value={draft.done}
+            onChange={(done) => update({ done })}
+          />
+          <Row
+            icon="trash-outline"
+            title={editor.delete}
+            titleColor="danger"
+            onPress={() => {
+              close();
+              deleteWithUndo([original], strings.deleted(original.title));
+            }}
+          />
+        </RowGroup>
+      ) : null}
+    </EditorScreen>
+  );
+}
+
+function DueDateChips({
+  value,
+  onChange,
+}: {
+  value: IsoDate | null;
+  onChange: (date: IsoDate | null) => void;
+}): ReactElement {
+  const formatter = useFormatter();
+  const today = useToday();
+  const [picker, openPicker] = useDatePicker();
+  const presets = [
+    { label: editor.noDate, date: null },
+    { label: editor.today, date: today },
+    { label: editor.tomorrow, date: addDays(today, 1) },
+  ];
+  const customDate = presets.some(({ date }) => date === value) ? null : value;
+  return (
+    <ChipGroup>
+      {presets.map(({ label, date }) => (
+        <Chip key={label} label={label} isSelected={date === value} onPress={() => onChange(date)} />
+      ))}
+      <Chip
+        label={customDate ? formatter.formatRelativeDate(customDate, today, "short") : editor.pickDate}
+        isSelected={customDate !== null}
+        onPress={() =>
+          openPicker({ mode: "date", title: editor.dueDate, value: value ?? today, onSelect: onChange })
+        }
+      />
+      {picker}
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,3 @@
+export * from "./logic";
+export * from "./routes";
+export { CompactTaskRow } from "./TaskRow";

@@ -1,0 +1,1 @@
+export { listOwnTasks, listRemainingTasks } from "./taskLists";

@@ -1,0 +1,36 @@
+import { formatCount } from "../../common/text";
+
+export const strings = {
+  title: "Tasks",
+  add: "Add a task",
+  fab: "Task",
+  filters: { mine: "Mine", all: "All", done: "Done" },
+  groups: { overdue: "Overdue", today: "Today", later: "Later", done: "Finished" },
+  empty: {
+    mine: { title: "Nothing on your plate", hint: "Tasks assigned to you show up here and on Home." },
+    all: { title: "All done", hint: "Add a task, and say who does it and by when." },
+    done: { title: "Nothing finished yet", hint: "Tasks you tick off are kept here." },
+  },
+  anyone: "Anyone",
+  daysLate: (count: number) => `${formatCount(count, "day")} late`,
+  doneOn: (date: string) => `Done · ${date}`,
+  completed: (title: string) => `Done: ${title}`,
+  completedWithNext: (title: string, date: string) => `Done: ${title}. Next: ${date}`,
+  deleted: (title: string) => `${title} deleted`,
+  editor: {
+    newTitle: "New task",
+    editTitle: "Edit task",
+    title: "Title",
+    titlePlaceholder: "What needs doing?",
+    titleRequired: "Give the task a title.",
+    who: "Who",
+    due: "Due",
+    dueDate: "Due date",
+    noDate: "No date",
+    today: "Today",
+    tomorrow: "Tomorrow",
+    pickDate: "Pick a date",
+    done: "Done",
+    delete: "Delete task",
+  },
+};
