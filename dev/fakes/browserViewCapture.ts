@@ -1,0 +1,3 @@
+import { viewCapture } from "@mantel/mobile/src/platform/viewCapture";
+
+export const browserViewCapture = viewCapture;
