@@ -82,7 +82,7 @@ export function describeRecurrence(rule: string, startDate: IsoDate, formatter: 
   if (recurrence.count) {
     return strings.withCount(days, recurrence.count);
   }
-  return recurrence.untilDate && !Number.isNaN(Date.parse(recurrence.untilDate))
+  return recurrence.untilDate
     ? strings.withUntil(days, formatter.formatDate(recurrence.untilDate, "shortWithYear"))
     : days;
 }

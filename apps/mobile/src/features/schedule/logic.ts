@@ -1,3 +1,4 @@
+export * from "./describeOccurrence";
 export * from "./describeRecurrence";
 export * from "./expansion";
 export * from "./occurrences";

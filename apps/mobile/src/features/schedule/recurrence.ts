@@ -1,4 +1,11 @@
-import { addDays, getWeekday, type IsoDate, type LocalDateTime } from "../../common/dates";
+import {
+  addDays,
+  getWeekday,
+  type IsoDate,
+  type LocalDateTime,
+  MAX_DATE,
+  MIN_DATE,
+} from "../../common/dates";
 
 export const FREQUENCIES = ["DAILY", "WEEKLY", "MONTHLY", "YEARLY"] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -61,6 +68,17 @@ export function getExplicitPattern(recurrence: Recurrence, startDate: IsoDate): 
   };
 }
 
+/** Whether `text`, such as a link's parameter, is a date that exists within the supported years. */
+export function isSupportedDate(text: string): boolean {
+  return (
+    text >= MIN_DATE &&
+    text <= MAX_DATE &&
+    /^\d{4}-\d\d-\d\d$/.test(text) &&
+    !Number.isNaN(Date.parse(text)) &&
+    addDays(text, 0) === text
+  );
+}
+
 function parseUntil(value: string | undefined, start: IsoDate | LocalDateTime): IsoDate | null {
   const match = /^(\d{4})(\d\d)(\d\d)(?:T(\d\d)(\d\d))?/.exec(value ?? "");
   if (!match) {
@@ -68,8 +86,10 @@ function parseUntil(value: string | undefined, start: IsoDate | LocalDateTime): 
   }
   const [, year, month, day, hour = "23", minute = "59"] = match;
   const date = `${year}-${month}-${day}`;
-  const precedesStartTime = `${hour}:${minute}` < start.slice(11) && !Number.isNaN(Date.parse(date));
-  return precedesStartTime ? addDays(date, -1) : date;
+  if (!isSupportedDate(date)) {
+    return null;
+  }
+  return `${hour}:${minute}` < start.slice(11) ? addDays(date, -1) : date;
 }
 
 /** Returns null unless `rule` has a daily or longer FREQ. The time of `start` decides UNTIL's last date. */

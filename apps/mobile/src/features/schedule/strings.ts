@@ -12,7 +12,29 @@ const WEEK_ORDINALS = ["first", "second", "third", "fourth"];
 const DAY_SUFFIXES: Record<number, string> = { 1: "st", 2: "nd", 3: "rd", 21: "st", 22: "nd", 23: "rd" };
 
 export const strings = {
+  allDay: "All day",
+  allDayOn: (date: string) => `${date}, all day`,
+  until: (time: string) => `Until ${time}`,
+  finished: "Finished",
+  hasAlarm: "Has an alarm",
+  repeats: "Repeats",
   never: "Never",
+  form: {
+    frequencies: { DAILY: "Daily", WEEKLY: "Weekly", MONTHLY: "Monthly", YEARLY: "Yearly" },
+    moreOften: "Repeat more often",
+    lessOften: "Repeat less often",
+    days: "On",
+    onMonthlyDays: (days: string) => `On ${days}`,
+    ends: "Ends",
+    endings: { never: "No end", until: "On a date", count: "After a number" },
+    lastDay: "Last day",
+    times: (count: number) => (count === 1 ? "Once" : `${count} times`),
+    fewerTimes: "Fewer times",
+    moreTimes: "More times",
+    untilBeforeStart: (date: string) => `The last day can’t be before ${date}.`,
+    startWeekday: (weekday: string) =>
+      `It starts on a ${weekday}. To leave that day out, change the start first.`,
+  },
   every: (frequency: Frequency, interval: number) =>
     `Every ${interval === 1 ? PERIOD_NAMES[frequency] : formatCount(interval, PERIOD_NAMES[frequency])}`,
   everyWeekday: (names: string) => `Every ${names}`,
