@@ -8,8 +8,8 @@ const draft = { ...createDraft({}, NOW, BERLIN), title: "Dentist" };
 
 test.each([
   ["the next full hour today", {}, "2027-03-23T15:00"],
-  ["the morning of another day", { date: "2027-03-25" }, "2027-03-25T09:00"],
-  ["the tapped hour", { date: "2027-03-25", hour: 0 }, "2027-03-25T00:00"],
+  ["the morning of another day", { start: "2027-03-25" }, "2027-03-25T09:00"],
+  ["the tapped hour", { start: "2027-03-25T00:00" }, "2027-03-25T00:00"],
 ])("starts a new event at %s", (_, preset, expected) => {
   expect(createDraft(preset, NOW, BERLIN).start).toBe(expected);
 });
@@ -49,11 +49,11 @@ test.each([buildSchedule("2027-07-14", "2027-07-16"), buildSchedule("2027-07-14T
 test.each([
   [{ title: " \n" }, { title: "Give the event a title." }],
   [{ title: "a".repeat(122) }, { title: "That’s 2 characters too long. The most is 120." }],
-  [{ end: "2027-03-23T14:59" }, { schedule: "The end is before the start." }],
-  [{ end: "2201-01-01T09:00" }, { schedule: "Choose a date between the years 1900 and 2200." }],
+  [{ end: "2027-03-23T14:59" }, { end: "The end is before the start." }],
+  [{ end: "2201-01-01T09:00" }, { end: "Choose a date between the years 1900 and 2200." }],
   [
     { end: "2029-01-01T09:00", recurrence: { rule: "FREQ=DAILY", startDate: "2027-03-23" } },
-    { schedule: "An event that repeats can last a year at most." },
+    { end: "An event that repeats can last a year at most." },
   ],
   [{ end: "2027-03-23T15:00" }, {}],
   [{ end: "2027-03-23T14:00", isAllDay: true }, {}],

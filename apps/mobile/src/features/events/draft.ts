@@ -12,6 +12,7 @@ import {
   parseWallClock,
 } from "../../common/dates";
 import { cleanLine, cleanText } from "../../common/text";
+import type { FieldErrors } from "../../common/useEditor";
 import { checkLength, checkRequiredText } from "../../common/validation";
 import { alignRecurrenceRule, countSpannedDays, MAX_REPEATING_DAY_COUNT } from "../schedule/logic";
 
@@ -36,11 +37,8 @@ export interface EventDraft {
   reminders: Reminder[];
 }
 
-export type DraftErrors = Partial<Record<"title" | "schedule" | "location" | "notes" | "reminders", string>>;
-
 export interface DraftPreset {
-  date?: IsoDate;
-  hour?: number;
+  start?: IsoDate | LocalDateTime;
   participantId?: string;
 }
 
@@ -48,17 +46,18 @@ function getHourStart(date: IsoDate, hour: number): LocalDateTime {
   return formatWallClock(parseWallClock(date) + hour * HOUR_MS);
 }
 
-/** Starts at the preset hour, else at the next full hour if the date is today, else in the morning. */
+/** Starts at the preset time, else at the next full hour if the date is today, else in the morning. */
 export function createDraft(preset: DraftPreset, now: number, timeZone: string): EventDraft {
   const localNow = convertToLocalDateTime(now, timeZone);
-  const date = preset.date ?? getDatePart(localNow);
+  const date = getDatePart(preset.start ?? localNow);
   const nextHour = Math.min(Number(localNow.slice(11, 13)) + 1, LAST_HOUR);
-  const hour = preset.hour ?? (date === getDatePart(localNow) ? nextHour : DEFAULT_HOUR);
+  const defaultStart = getHourStart(date, date === getDatePart(localNow) ? nextHour : DEFAULT_HOUR);
+  const start = preset.start?.includes("T") ? preset.start : defaultStart;
   return {
     title: "",
     isAllDay: false,
-    start: getHourStart(date, hour),
-    end: getHourStart(date, hour + 1),
+    start,
+    end: formatWallClock(parseWallClock(start) + HOUR_MS),
     timeZone,
     recurrence: null,
     location: "",
@@ -112,7 +111,7 @@ export function moveDraftStart(draft: EventDraft, start: LocalDateTime): Pick<Ev
   return { start, end: duration < 0 ? draft.end : formatWallClock(parseWallClock(start) + duration) };
 }
 
-function checkSchedule(schedule: Schedule): string | undefined {
+export function checkSchedule(schedule: Schedule): string | undefined {
   if (schedule.end < schedule.start) {
     return strings.errors.endBeforeStart;
   }
@@ -123,12 +122,12 @@ function checkSchedule(schedule: Schedule): string | undefined {
   return isTooLong ? strings.errors.tooLongToRepeat : undefined;
 }
 
-export function validateDraft(draft: EventDraft): DraftErrors {
+export function validateDraft(draft: EventDraft): FieldErrors<EventDraft> {
   const content = convertToContent(draft);
   const { title, location, notes, reminders } = limits.EventFields;
   return {
     title: checkRequiredText(content.title, title, strings.errors.missingTitle),
-    schedule: checkSchedule(content.schedule),
+    end: checkSchedule(content.schedule),
     location: checkLength(content.location ?? "", location),
     notes: checkLength(content.notes ?? "", notes),
     reminders:

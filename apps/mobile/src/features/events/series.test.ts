@@ -5,6 +5,7 @@ import { convertToLocalDateTime } from "../../common/dates";
 import { listOccurrences } from "../schedule/logic";
 
 import { convertToContent, convertToDraft, moveDraftStart } from "./draft";
+import { resolveOccurrence } from "./resolveOccurrence";
 import { getOccurrenceContent } from "./series";
 import { listDeletionScopes, planDeletion } from "./seriesDeletion";
 import { listEditScopes, planEdit } from "./seriesEdit";
@@ -206,6 +207,32 @@ describe("editing all", () => {
     household.delete("03-09", "all");
 
     expect(household.listTitles()).toEqual(["Recital"]);
+  });
+});
+
+describe("a link to an occurrence", () => {
+  const resolve = (household) =>
+    resolveOccurrence(
+      household.getRecords(),
+      { eventId: "series", date: "2027-03-16" },
+      "2027-03-01",
+      BERLIN,
+    );
+
+  test.each(["occurrence", "following", "all"])("follows a move with the scope %s", (scope) => {
+    const household = createHousehold(BERLIN);
+
+    household.edit("03-16", scope, { start: "03-17T17:00" });
+
+    expect(resolve(household).date).toBe("2027-03-17");
+  });
+
+  test("leads nowhere once the occurrence is deleted", () => {
+    const household = createHousehold(BERLIN);
+
+    household.delete("03-16", "occurrence");
+
+    expect(resolve(household)).toBeUndefined();
   });
 });
 

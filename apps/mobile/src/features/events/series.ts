@@ -45,6 +45,10 @@ export function getSeparateEventId({ event, date }: OccurrenceReference): string
   return deriveId("separate_event", event.id, date);
 }
 
+export function getFollowingSeriesId({ event, date }: OccurrenceReference): string {
+  return deriveId("following_series", event.id, date);
+}
+
 export function excludeDate(eventId: string, date: IsoDate): Change {
   return createRecord("event_exclusion", getExclusionId(eventId, date), { event_id: eventId, date });
 }

@@ -26,6 +26,7 @@ import {
 import {
   type EventContent,
   excludeDate,
+  getFollowingSeriesId,
   getOccurrenceContent,
   getSeparateEventId,
   isFirstOccurrence,
@@ -177,9 +178,9 @@ function planSeries(
 }
 
 /** A series that was split on this date and then extended again must not overwrite the earlier split. */
-function getFollowingSeriesId(records: EventRecords, { event, date }: OccurrenceReference): string {
+function findUnusedSeriesId(records: EventRecords, { event, date }: OccurrenceReference): string {
   const wasSplit = !includesDate(getDateLister(event.schedule), date);
-  let id = deriveId("following_series", event.id, date);
+  let id = getFollowingSeriesId({ event, date });
   while (!wasSplit && records.event.has(id)) {
     id = deriveId("following_series", id);
   }
@@ -201,7 +202,7 @@ export function planEdit(records: EventRecords, edit: EventEdit, scope: SeriesSc
       updateRecord(event, { ...changedFields, schedule }),
     ]);
   }
-  const id = getFollowingSeriesId(records, edit);
+  const id = findUnusedSeriesId(records, edit);
   const schedule = buildFollowingSchedule(edit);
   const allFields = { ...getOccurrenceContent(edit), schedule, series_id: null, original_date: null };
   const fields = changedFields.schedule ? { ...changedFields, schedule } : changedFields;
