@@ -2,10 +2,20 @@ import type { View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
 export interface ViewCapture {
-  /** Renders `view` to a PNG and returns its URI. */
+  /** Renders `view`, which may lie outside the screen, to a PNG and returns its URI. */
   capturePng: (view: View, fileName: string) => Promise<string>;
 }
 
 export const viewCapture: ViewCapture = {
-  capturePng: (view, fileName) => captureRef(view, { format: "png", result: "tmpfile", fileName }),
+  async capturePng(view, fileName) {
+    // On iOS, the default drawViewHierarchyInRect leaves a view that exceeds the screen blank.
+    const result = await captureRef(view, {
+      format: "png",
+      result: "tmpfile",
+      fileName,
+      useRenderInContext: true,
+    });
+    // iOS returns a path, and the share sheet needs a URL.
+    return result.startsWith("/") ? `file://${result}` : result;
+  },
 };

@@ -18,6 +18,7 @@ function layOut(hourPairs, date = TODAY) {
     listOccurrences(buildRecords(events), { startDate: date, endDate: date }, BERLIN),
     date,
     BERLIN,
+    3,
   );
 }
 
@@ -39,6 +40,12 @@ test("widens an event over the columns that are free beside it", () => {
   ]);
 
   expect(blocks.at(-1)).toMatchObject({ columnIndex: 1, columnSpan: 2, columnCount: 3 });
+});
+
+test("merges the events that exceed the columns into the last one", () => {
+  const { blocks } = layOut(Array(5).fill([9, 10]));
+
+  expect(blocks.map((block) => block.occurrences.length)).toEqual([1, 1, 3]);
 });
 
 test("clips an overnight event to the day", () => {

@@ -7,7 +7,8 @@ export const DAY_MINUTE_COUNT = 24 * 60;
 export const MIN_BLOCK_MINUTE_COUNT = 45;
 
 export interface DayBlock {
-  occurrence: Occurrence;
+  /** Several only where the group has more columns than fit. */
+  occurrences: [Occurrence, ...Occurrence[]];
   /** Wall-clock minutes since midnight. */
   startMinute: number;
   endMinute: number;
@@ -39,7 +40,7 @@ function createBlock(occurrence: Occurrence, date: IsoDate, timeZone: string): D
     getMinuteOfDay(occurrence.end, date, timeZone),
     startMinute + MIN_BLOCK_MINUTE_COUNT,
   );
-  return { occurrence, startMinute, endMinute, columnIndex: 0, columnSpan: 1, columnCount: 1 };
+  return { occurrences: [occurrence], startMinute, endMinute, columnIndex: 0, columnSpan: 1, columnCount: 1 };
 }
 
 function isOverlapping(first: DayBlock, second: DayBlock): boolean {
@@ -60,35 +61,61 @@ function groupOverlappingBlocks(blocks: readonly DayBlock[]): DayBlock[][] {
   return groups;
 }
 
-/** Puts each block in the first free column, then widens it over the free columns to its right. */
-function assignColumns(group: readonly DayBlock[]): DayBlock[] {
-  const columns: DayBlock[][] = [];
-  const isFree = (column: DayBlock[], block: DayBlock): boolean =>
-    !column.some((other) => isOverlapping(block, other));
-  const placedBlocks = group.map((block) => {
-    const freeIndex = columns.findIndex((column) => isFree(column, block));
-    const columnIndex = freeIndex === -1 ? columns.length : freeIndex;
-    (columns[columnIndex] ??= []).push(block);
-    return { ...block, columnIndex };
-  });
-  return placedBlocks.map((block) => {
-    const takenIndex = columns.findIndex(
-      (column, index) => index > block.columnIndex && !isFree(column, block),
-    );
-    const columnSpan = (takenIndex === -1 ? columns.length : takenIndex) - block.columnIndex;
-    return { ...block, columnSpan, columnCount: columns.length };
-  });
+function isFree(column: readonly DayBlock[], block: DayBlock): boolean {
+  return !column.some((other) => isOverlapping(block, other));
 }
 
-export function layOutDay(occurrences: readonly Occurrence[], date: IsoDate, timeZone: string): DayLayout {
+function mergeBlocks(first: DayBlock, second: DayBlock): DayBlock {
+  const endMinute = Math.max(first.endMinute, second.endMinute);
+  return { ...first, endMinute, occurrences: [...first.occurrences, ...second.occurrences] };
+}
+
+/** Puts each block in the first free column. Without one, it joins the block that occupies the last column. */
+function fillColumns(group: readonly DayBlock[], maxColumnCount: number): DayBlock[][] {
+  const columns: DayBlock[][] = [];
+  for (const block of group) {
+    const freeColumn = columns.find((column) => isFree(column, block));
+    if (freeColumn) {
+      freeColumn.push(block);
+    } else if (columns.length < maxColumnCount) {
+      columns.push([block]);
+    } else {
+      const lastColumn = columns.at(-1) as DayBlock[];
+      lastColumn.push(mergeBlocks(lastColumn.pop() as DayBlock, block));
+    }
+  }
+  return columns;
+}
+
+/** Widens each block over the free columns to its right. */
+function positionBlocks(columns: readonly DayBlock[][]): DayBlock[] {
+  return columns.flatMap((blocks, columnIndex) =>
+    blocks.map((block) => {
+      const takenIndex = columns.findIndex((column, index) => index > columnIndex && !isFree(column, block));
+      const columnSpan = (takenIndex === -1 ? columns.length : takenIndex) - columnIndex;
+      return { ...block, columnIndex, columnSpan, columnCount: columns.length };
+    }),
+  );
+}
+
+function isAllDay({ occurrences, startMinute, endMinute }: DayBlock): boolean {
+  return occurrences[0].isAllDay || endMinute - startMinute === DAY_MINUTE_COUNT;
+}
+
+export function layOutDay(
+  occurrences: readonly Occurrence[],
+  date: IsoDate,
+  timeZone: string,
+  maxColumnCount: number,
+): DayLayout {
   const blocks = occurrences.map((occurrence) => createBlock(occurrence, date, timeZone));
-  const isAllDay = ({ occurrence, startMinute, endMinute }: DayBlock): boolean =>
-    occurrence.isAllDay || endMinute - startMinute === DAY_MINUTE_COUNT;
   const timedBlocks = blocks
     .filter((block) => !isAllDay(block))
     .sort((first, second) => first.startMinute - second.startMinute || second.endMinute - first.endMinute);
   return {
-    allDayOccurrences: blocks.filter(isAllDay).map((block) => block.occurrence),
-    blocks: groupOverlappingBlocks(timedBlocks).flatMap(assignColumns),
+    allDayOccurrences: blocks.filter(isAllDay).flatMap((block) => block.occurrences),
+    blocks: groupOverlappingBlocks(timedBlocks)
+      .flatMap((group) => positionBlocks(fillColumns(group, maxColumnCount)))
+      .sort((first, second) => first.startMinute - second.startMinute),
   };
 }

@@ -1,15 +1,14 @@
 import {
   addDays,
+  countDaysBetween,
   type DateRange,
   getWeekRange,
   type IsoDate,
-  listDates,
   MAX_DATE,
   MIN_DATE,
 } from "../../common/dates";
 
-export const CALENDAR_VIEWS = ["month", "week", "day"] as const;
-export type CalendarView = (typeof CALENDAR_VIEWS)[number];
+export type CalendarView = "month" | "week" | "day";
 
 const WEEK_LENGTH = 7;
 
@@ -44,10 +43,18 @@ export function getVisibleRange(view: CalendarView, date: IsoDate, firstWeekday:
     : range;
 }
 
-export function splitIntoWeeks(range: DateRange): IsoDate[][] {
-  const dates = listDates(range);
-  return Array.from({ length: dates.length / WEEK_LENGTH }, (_, index) =>
-    dates.slice(index * WEEK_LENGTH, (index + 1) * WEEK_LENGTH),
+/** Returns a number that grows by one from each period to the next. */
+export function getPeriodIndex(view: CalendarView, date: IsoDate, firstWeekday: number): number {
+  if (view === "month") {
+    return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+  }
+  const dayCount = countDaysBetween(MIN_DATE, getPeriodRange(view, date, firstWeekday).startDate);
+  return view === "week" ? Math.floor(dayCount / WEEK_LENGTH) : dayCount;
+}
+
+export function splitIntoWeeks<Day>(days: readonly Day[]): Day[][] {
+  return Array.from({ length: days.length / WEEK_LENGTH }, (_, index) =>
+    days.slice(index * WEEK_LENGTH, (index + 1) * WEEK_LENGTH),
   );
 }
 
