@@ -20,6 +20,10 @@ email_validator.TEST_ENVIRONMENT = True
 settings = Settings()
 app = create_app(settings, FakeLanguageModel(), socket_origins="*")
 celery = app.extensions["celery"]
+# Development data needs no backup, nor pg_dump.
+del celery.conf.beat_schedule["create_backup"]
+# The embedded scheduler notices a stop only when it wakes.
+celery.conf.beat_max_loop_interval = 1
 CORS(app, max_age=3600)
 
 

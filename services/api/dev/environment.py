@@ -14,6 +14,7 @@ def build_environment(database_url: str, public_url: str, directory: Path, mail_
         "CELERY_BROKER_URL": derive_broker_url(database_url),
         "PUBLIC_URL": public_url,
         "UPLOAD_DIRECTORY": str(directory / "uploads"),
+        "BACKUP_DIRECTORY": str(directory / "backups"),
         "JWT_SECRET_KEY": "development-only-secret-never-use-in-production",
         "DATABASE_POOL_SIZE": "5",
         "BCRYPT_ROUNDS": "4",

@@ -27,7 +27,7 @@ def start_api(module: str, bind: str, worker_count: int, environment: Mapping[st
 
 def start_job_worker(module: str, directory: Path, environment: Mapping[str, str]) -> Process:
     """Start a Celery worker with an embedded scheduler, whose state is kept in `directory`."""
-    options = ["--pool=threads", "--concurrency=2", "--beat", f"--schedule={directory / 'schedule'}"]
+    options = ["--pool=solo", "--beat", f"--schedule={directory / 'schedule'}"]
     return start_module(["celery", "--quiet", f"--app={module}:celery", "worker", *options], environment)
 
 

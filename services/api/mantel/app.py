@@ -2,6 +2,7 @@
 
 from flask import Flask
 from flask_mail import Mail
+from jwt import Key
 from pydantic_core import from_json, to_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -22,6 +23,7 @@ from mantel.holidays import routes as holiday_routes
 from mantel.households import routes as household_routes
 from mantel.jobs.celery_app import register_celery
 from mantel.logs import register_request_logging
+from mantel.maintenance import backup
 from mantel.openapi import DepthSafeJsonProvider
 from mantel.pages import rendering
 from mantel.photos import routes as photo_routes
@@ -35,6 +37,7 @@ FEATURE_MODULES = (
     assistant_routes,
     auth_pages,
     auth_routes,
+    backup,
     export_routes,
     guest_pages,
     guest_routes,
@@ -74,7 +77,7 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
     return {
         "SETTINGS": settings,
         "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
-        "JWT_SECRET_KEY": settings.jwt_secret_key.get_secret_value(),
+        "JWT_SECRET_KEY": Key.from_secret(settings.jwt_secret_key.get_secret_value(), "HS256"),
         "MAIL_SERVER": settings.mail_server,
         "MAIL_PORT": settings.mail_port,
         "MAIL_USE_TLS": settings.mail_use_tls,

@@ -20,6 +20,8 @@ class Settings(DatabaseSettings):
     # The origin of mailed links and guest links.
     public_url: HttpUrl
     upload_directory: Path
+    backup_directory: Path
+    backup_retention_days: int = Field(default=14, ge=1)
     celery_broker_url: str
     database_pool_size: int = Field(default=10, ge=1)
     # The number of reverse proxies whose X-Forwarded-For entries are trusted.

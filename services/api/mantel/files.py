@@ -23,6 +23,14 @@ def get_export_path(household_id: UUID, export_id: UUID) -> Path:
     return get_household_directory(household_id) / "exports" / f"{export_id}.zip"
 
 
+def list_household_ids() -> list[UUID]:
+    """Return the ids of the households that have a directory."""
+    return [
+        UUID(path.name)
+        for path in get_settings().upload_directory.glob("????????-????-????-????-????????????")
+    ]
+
+
 def remove_household_directory(household_id: UUID) -> None:
     with suppress(FileNotFoundError):
         shutil.rmtree(get_household_directory(household_id))

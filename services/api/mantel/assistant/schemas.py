@@ -15,8 +15,10 @@ class AssistantStatus(ApiModel):
 
 
 class AssistantRequest(ApiModel):
-    prompt: Annotated[str, StringConstraints(min_length=1, max_length=1_000, pattern=r"\S")]
-    context: Annotated[str, StringConstraints(max_length=50_000)]
+    prompt: Annotated[
+        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=1_000, pattern=WITHOUT_NUL)
+    ]
+    context: Annotated[str, StringConstraints(max_length=50_000, pattern=WITHOUT_NUL)]
 
 
 class ListItemProposal(ApiModel):

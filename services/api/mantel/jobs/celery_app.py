@@ -1,4 +1,4 @@
-"""The Celery application and its schedule."""
+"""The Celery application."""
 
 import logging
 
@@ -6,11 +6,9 @@ from celery import Celery, Task
 from flask import Flask
 
 from mantel.config import Settings
-from mantel.jobs import periodic
+from mantel.jobs.periodic import BEAT_SCHEDULE
 
 logger = logging.getLogger(__name__)
-
-REQUEUE_INTERVAL_SECONDS = 15
 
 
 def register_celery(app: Flask, settings: Settings) -> None:
@@ -30,9 +28,7 @@ def register_celery(app: Flask, settings: Settings) -> None:
         worker_hijack_root_logger=False,
         worker_enable_remote_control=False,
         broker_connection_max_retries=None,
-        beat_schedule={
-            "requeue": {"task": periodic.requeue_stale_jobs.name, "schedule": REQUEUE_INTERVAL_SECONDS},
-        },
+        beat_schedule=BEAT_SCHEDULE,
     )
     celery.set_default()
     app.extensions["celery"] = celery

@@ -1,7 +1,6 @@
 """One worker's sockets, and the listener that forwards PostgreSQL notifications to them."""
 
 import logging
-import random
 from typing import cast
 from uuid import UUID
 
@@ -87,10 +86,12 @@ class SocketHub:
             # The outage that broke the listener also broke the pooled connections.
             db.engine.dispose()
             valid_accesses = load_valid_accesses(accesses.values())
-        for socket_id, access in accesses.items():
+        for index, (socket_id, access) in enumerate(accesses.items()):
             if access in valid_accesses:
                 # Spread out, so that the pulls do not all reach a database that has just restarted.
-                gevent.spawn_later(random.uniform(0, CATCH_UP_SECONDS), self.emit_records_changed, socket_id)
+                gevent.spawn_later(
+                    CATCH_UP_SECONDS * index / len(accesses), self.emit_records_changed, socket_id
+                )
             else:
                 self.server.disconnect(socket_id)
 

@@ -102,11 +102,12 @@ class HouseholdWrite:
         self.versions[key] = version
         self.changed_keys.add(key)
 
-    def mark_changed(self, record_type: str, record_id: UUID) -> None:
-        """Make pulls return a record whose row the server itself inserted or updated."""
-        self.load_versions([record_id])
-        key = (record_type, record_id)
-        self.set_version(key, self.versions.get(key, Version()))
+    def mark_changed(self, record_type: str, *record_ids: UUID) -> None:
+        """Make pulls return records whose rows the server itself inserted or updated."""
+        self.load_versions(record_ids)
+        for record_id in record_ids:
+            key = (record_type, record_id)
+            self.set_version(key, self.versions.get(key, Version()))
 
     def save(self, changed_by: UUID | None) -> None:
         """Store the changed versions, and notify every worker when the transaction commits."""
