@@ -1,18 +1,8 @@
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
-
 import { defineConfig } from "@playwright/test";
 
-import { API_PORT, API_URL, APP_PORT, APP_URL } from "./support/addresses";
+import { findChromium } from "../scripts/findChromium";
 
-function findChromium(): string | undefined {
-  return (process.env.PATH ?? "")
-    .split(delimiter)
-    .flatMap((directory) =>
-      ["chromium", "chromium-browser", "google-chrome"].map((name) => join(directory, name)),
-    )
-    .find((path) => existsSync(path));
-}
+import { API_PORT, API_URL, APP_PORT, APP_URL } from "./support/addresses";
 
 export default defineConfig({
   outputDir: "results",
@@ -29,7 +19,7 @@ export default defineConfig({
     timezoneId: "Europe/Berlin",
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: "flows", testDir: "flows" },
