@@ -24,7 +24,7 @@ module.exports = {
       setupFilesAfterEnv: ["<rootDir>/apps/mobile/test/setup.js"],
       transform: { "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
       transformIgnorePatterns: [
-        "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|standard-navigation))",
+        "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|standard-navigation|uuid))",
       ],
     },
   ],

@@ -7,7 +7,7 @@ const SETTLE_MS = 350;
 
 /** A browser ignores the system's text size, so this scales each text as a phone would, up to its limit. */
 function applyTextScale(scale: number): void {
-  const elements = [...document.querySelectorAll<HTMLElement>("[dir], input, textarea")];
+  const elements = [...document.querySelectorAll<HTMLElement>("[dir], [dir] span, input, textarea")];
   for (const { style, dataset } of elements.filter((element) => "unscaledStyle" in element.dataset)) {
     [style.fontSize, style.lineHeight] = JSON.parse(dataset.unscaledStyle);
     delete dataset.unscaledStyle;

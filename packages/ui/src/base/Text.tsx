@@ -16,8 +16,11 @@ export interface TextProps extends Omit<NativeTextProps, "style"> {
 }
 
 const HEADING_VARIANTS: TextVariant[] = ["display", "title", "heading"];
-// Large type is already legible, and doubling it would break words.
-const HEADING_MAX_SCALE = 1.4;
+
+/** Large type is already legible, and doubling it would break words. */
+export function getMaxTextScale(variant: TextVariant): number {
+  return HEADING_VARIANTS.includes(variant) ? 1.4 : 2;
+}
 
 export function Text({
   variant = "body",
@@ -31,7 +34,7 @@ export function Text({
   const isHeading = HEADING_VARIANTS.includes(variant);
   return (
     <NativeText
-      maxFontSizeMultiplier={isHeading ? HEADING_MAX_SCALE : 2}
+      maxFontSizeMultiplier={getMaxTextScale(variant)}
       {...props}
       style={[
         styles.base,

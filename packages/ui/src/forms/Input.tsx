@@ -3,7 +3,7 @@ import { sizes, spacing, textSizes } from "@mantel/theme";
 import type { ReactElement, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
-import { fontStyles, textStyles } from "../base/Text";
+import { fontStyles, getMaxTextScale, textStyles } from "../base/Text";
 import { useTheme } from "../base/theme";
 import { useIsInSheet } from "../overlays/Sheet";
 
@@ -25,7 +25,7 @@ export function Input({ label, variant = "body", multiline, ...props }: InputPro
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxTextScale(variant)}
       {...props}
       style={[
         styles.input,
