@@ -20,7 +20,7 @@ import { strings } from "./strings";
 const MONTH_WIDTH = 920;
 const WEEK_WIDTH = 560;
 // These bound the bitmap, which a phone must hold in memory.
-const MAX_MONTH_TILE_COUNT = 5;
+const MAX_MONTH_TILE_COUNT = 6;
 const MAX_WEEK_TILE_COUNT = 12;
 
 interface CalendarImageProps {

@@ -13,7 +13,7 @@ import { HourGrid } from "./HourGrid";
 import { OccurrenceTile } from "./OccurrenceTile";
 
 /** The window width that each column of events needs at the default text size, its share of the margins included. */
-const COLUMN_WIDTH = 96;
+const COLUMN_WIDTH = 104;
 const MIN_COLUMN_COUNT = 2;
 
 interface DayPageProps {
@@ -37,7 +37,7 @@ export function DayPage({ day, onAdd }: DayPageProps): ReactElement {
           ) : null}
           <View style={styles.tiles}>
             {allDayOccurrences.map((occurrence) => (
-              <View key={occurrence.key} style={styles.tile}>
+              <View key={occurrence.key} style={[styles.tile, { flexBasis: COLUMN_WIDTH * fontScale }]}>
                 <OccurrenceTile occurrence={occurrence} date={day.date} />
               </View>
             ))}
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   allDay: { flexGrow: 0, maxHeight: "35%" },
   allDayContent: { gap: spacing.xs },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
-  tile: { flexGrow: 1, flexBasis: "40%" },
+  tile: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -80,6 +80,13 @@ export function HourGrid({ date, blocks, onAdd }: HourGridProps): ReactElement {
             </Touchable>
           );
         })}
+        {/* Behind the blocks, so that it strikes through no title. */}
+        {nowMinute === undefined ? null : (
+          <View testID="current-time" style={[styles.now, { top: getY(nowMinute) - NOW_DOT_SIZE / 2 }]}>
+            <Dot tone="primary" size={NOW_DOT_SIZE} />
+            <View style={styles.nowLine} />
+          </View>
+        )}
         <View style={styles.blocks}>
           {blocks.map((block) => (
             <Block
@@ -91,12 +98,6 @@ export function HourGrid({ date, blocks, onAdd }: HourGridProps): ReactElement {
             />
           ))}
         </View>
-        {nowMinute === undefined ? null : (
-          <View testID="current-time" style={[styles.now, { top: getY(nowMinute) - NOW_DOT_SIZE / 2 }]}>
-            <Dot tone="primary" size={NOW_DOT_SIZE} />
-            <View style={styles.nowLine} />
-          </View>
-        )}
       </View>
     </ScrollView>
   );
@@ -129,6 +130,7 @@ function Block({ block, date, top, height }: BlockProps): ReactElement {
           date={date}
           titleLineCount={hasLocation ? lineCount - 1 : lineCount}
           hasLocation={hasLocation}
+          isNarrow={columnSpan / columnCount < 1 / 2}
         />
       )}
     </View>
@@ -185,7 +187,7 @@ const useStyles = createStyles((colors) => ({
   overflow: { backgroundColor: colors.surfaceMuted },
   now: {
     position: "absolute",
-    left: LABEL_WIDTH - NOW_DOT_SIZE / 2,
+    left: LABEL_WIDTH - NOW_DOT_SIZE,
     right: 0,
     flexDirection: "row",
     alignItems: "center",

@@ -20,6 +20,8 @@ interface OccurrenceTileProps {
   date: IsoDate;
   titleLineCount?: number;
   hasLocation?: boolean;
+  /** Sets the title smaller, so that its words stay whole. */
+  isNarrow?: boolean;
 }
 
 /** A tinted block that fills its parent's width, and its height if that is fixed. */
@@ -28,6 +30,7 @@ export function OccurrenceTile({
   date,
   titleLineCount = 2,
   hasLocation,
+  isNarrow,
 }: OccurrenceTileProps): ReactElement {
   const formatter = useFormatter();
   const members = useTable("member");
@@ -43,7 +46,7 @@ export function OccurrenceTile({
       <Text variant="caption" weight="bold" color={tone} numberOfLines={1} isTabular>
         {formatTimeAndNames(occurrence, date, members, formatter)}
       </Text>
-      <Text variant="bodySmall" weight="bold" numberOfLines={titleLineCount}>
+      <Text variant={isNarrow ? "caption" : "bodySmall"} weight="bold" numberOfLines={titleLineCount}>
         {event.title}
       </Text>
       {hasLocation && event.location ? (

@@ -70,7 +70,7 @@ export function formatPeriodTitle(
   const range = getPeriodRange(view, date, formatter.region.firstWeekday);
   const title = view === "week" ? formatter.formatDateRange(range) : formatter.formatDate(date, "short");
   const year = range.endDate.slice(0, 4);
-  return year === currentYear ? title : `${title} ${year}`;
+  return year === currentYear ? title : `${title}${formatter.isMonthFirst ? "," : ""} ${year}`;
 }
 
 /** Shows at most `maxCount` occurrences, and never hides a single one behind "+1 more". */

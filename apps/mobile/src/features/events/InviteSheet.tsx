@@ -56,7 +56,7 @@ function GuestPreview({ occurrence }: { occurrence: Occurrence }): ReactElement 
         <Text variant="heading">{title}</Text>
         <PreviewLine
           icon="time-outline"
-          text={schedule.time_zone ? `${time} · ${formatTimeZone(schedule.time_zone)}` : time}
+          text={schedule.time_zone ? `${time}\n${formatTimeZone(schedule.time_zone)}` : time}
         />
         {location ? <PreviewLine icon="location-outline" text={location} /> : null}
         {notes ? <PreviewLine icon="document-text-outline" text={notes} /> : null}

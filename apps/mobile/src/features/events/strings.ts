@@ -41,6 +41,11 @@ export const strings = {
     editTitle: "Change which events?",
     deleteTitle: "Delete which events?",
     labels: { occurrence: "This one", following: "This and following", all: "All" },
+    hints: (date: string) => ({
+      occurrence: `Only ${date}`,
+      following: `From ${date} on`,
+      all: "Every date, past ones too",
+    }),
     restoreTitle: "Cancelled dates will come back",
     restoreMessage: (dates: string[], otherCount: number) =>
       `You cancelled or changed ${joinNames(otherCount > 0 ? [...dates, formatCount(otherCount, "other date")] : dates)}. ` +

@@ -14,7 +14,7 @@ export function useEventDeletion(): (occurrence: OccurrenceReference, onDelete: 
   const chooseScope = useScopeChoice();
   return ({ event, date }, onDelete) => {
     const scopes = listDeletionScopes(engine.store.getState().records, { event, date });
-    chooseScope(strings.scope.deleteTitle, scopes, (scope) => {
+    chooseScope({ title: strings.scope.deleteTitle, scopes, date }, (scope) => {
       // A sync may have changed the series while the user chose.
       const { records } = engine.store.getState();
       const occurrence = { event: records.event.get(event.id) ?? event, date };

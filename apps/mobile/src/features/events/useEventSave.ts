@@ -72,8 +72,7 @@ export function useEventSave(
     const edit = { ...original, changedFields: getChangedFields(getOccurrenceContent(original), content) };
     const hasChanges = Object.keys(edit.changedFields).length > 0;
     chooseScope(
-      strings.scope.editTitle,
-      hasChanges ? listEditScopes(edit) : [],
+      { title: strings.scope.editTitle, scopes: hasChanges ? listEditScopes(edit) : [], date: edit.date },
       (scope) => void applyEdit(edit, scope, onSaved),
     );
   };

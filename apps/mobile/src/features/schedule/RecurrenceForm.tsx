@@ -1,24 +1,23 @@
-import { Button, Chip, ChipGroup, Field, Icon, Row, RowGroup, StatusLine, Stepper } from "@mantel/ui";
-import { type ReactElement, useState } from "react";
+import { Button, Chip, ChipGroup, Icon, Row, RowGroup, Stack, StatusLine, Stepper } from "@mantel/ui";
+import type { ReactElement } from "react";
 
 import type { IsoDate } from "../../common/dates";
 import { commonStrings } from "../../common/strings";
 import { useFormatter } from "../session";
 
-import { describeMonthlyPattern, describeRecurrence, formatWeekdayCode } from "./describeRecurrence";
+import { describeMonthlyPattern, describeRecurrence } from "./describeRecurrence";
 import {
   formatRecurrence,
   FREQUENCIES,
   type Frequency,
   getExplicitPattern,
-  getWeekdayCode,
   isSamePattern,
   parseRecurrence,
-  WEEKDAY_CODES,
 } from "./recurrence";
 import { RecurrenceEndField, type RecurrencePartProps } from "./RecurrenceEndField";
-import { createRecurrence, listMonthlyPatterns, sortWeekdayCodes } from "./recurrencePatterns";
+import { createRecurrence, listMonthlyPatterns } from "./recurrencePatterns";
 import { strings } from "./strings";
+import { WeekdayField } from "./WeekdayField";
 
 const MAX_INTERVAL = 99;
 
@@ -43,7 +42,6 @@ export function RecurrenceForm({ rule, startDate, onChange, onDone }: Recurrence
   return (
     <>
       <ChipGroup>
-        <Chip label={strings.never} isSelected={!recurrence} onPress={() => onChange(null)} />
         {FREQUENCIES.map((frequency) => (
           <Chip
             key={frequency}
@@ -63,7 +61,17 @@ export function RecurrenceForm({ rule, startDate, onChange, onDone }: Recurrence
           <StatusLine icon="repeat-outline" text={describeRecurrence(rule, startDate, formatter)} />
         </>
       ) : null}
-      <Button label={commonStrings.done} onPress={onDone} />
+      <Stack gap="xs">
+        {recurrence ? <Button label={commonStrings.done} onPress={onDone} /> : null}
+        <Button
+          label={strings.form.stop}
+          variant={recurrence ? "link" : "outline"}
+          onPress={() => {
+            onChange(null);
+            onDone();
+          }}
+        />
+      </Stack>
     </>
   );
 }
@@ -91,41 +99,6 @@ function RecurrenceDetails(props: RecurrencePartProps): ReactElement {
       {frequency === "MONTHLY" ? <MonthlyPatternRows {...props} /> : null}
       <RecurrenceEndField {...props} />
     </>
-  );
-}
-
-function WeekdayField({ recurrence, startDate, onChange }: RecurrencePartProps): ReactElement {
-  const formatter = useFormatter();
-  const [hint, setHint] = useState<string>();
-  const { firstWeekday } = formatter.region;
-  const { byDay } = getExplicitPattern(recurrence, startDate);
-
-  function toggleWeekday(code: string): void {
-    const isStart = code === getWeekdayCode(startDate);
-    setHint(isStart ? strings.form.startWeekday(formatWeekdayCode(code, "weekday", formatter)) : undefined);
-    if (!isStart) {
-      const codes = byDay.includes(code) ? byDay.filter((other) => other !== code) : [...byDay, code];
-      // With an interval, WKST decides which days share a week. It defaults to Monday.
-      const weekStart = firstWeekday === 1 ? null : WEEKDAY_CODES[firstWeekday];
-      onChange({ byDay: sortWeekdayCodes(codes), byMonth: [], bySetPos: [], weekStart });
-    }
-  }
-
-  return (
-    <Field label={strings.form.days} hint={hint}>
-      <ChipGroup>
-        {sortWeekdayCodes(WEEKDAY_CODES, firstWeekday).map((code) => (
-          <Chip
-            key={code}
-            role="checkbox"
-            label={formatWeekdayCode(code, "shortWeekday", formatter).slice(0, 2)}
-            accessibilityLabel={formatWeekdayCode(code, "weekday", formatter)}
-            isSelected={byDay.includes(code)}
-            onPress={() => toggleWeekday(code)}
-          />
-        ))}
-      </ChipGroup>
-    </Field>
   );
 }
 

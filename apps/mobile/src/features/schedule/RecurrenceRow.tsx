@@ -1,5 +1,6 @@
 import { Row, Sheet } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import type { IsoDate } from "../../common/dates";
 import { useFormatter } from "../session";
@@ -24,7 +25,7 @@ export function RecurrenceRow({ rule, startDate, onChange }: RecurrenceRowProps)
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
   const description = rule ? describeRecurrence(rule, startDate, formatter) : strings.never;
-  const isLong = description.length > MAX_INLINE_LENGTH;
+  const isLong = description.length * useWindowDimensions().fontScale > MAX_INLINE_LENGTH;
   return (
     <>
       <Row

@@ -21,6 +21,7 @@ export const strings = {
   never: "Never",
   form: {
     frequencies: { DAILY: "Daily", WEEKLY: "Weekly", MONTHLY: "Monthly", YEARLY: "Yearly" },
+    stop: "Don’t repeat",
     moreOften: "Repeat more often",
     lessOften: "Repeat less often",
     days: "On",
