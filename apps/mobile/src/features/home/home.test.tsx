@@ -1,0 +1,37 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { pushChanges } from "../../../../../dev/demo/household";
+import { buildChange } from "../../../test/records";
+import { renderApp } from "../../../test/renderApp";
+
+test("suggests the first event to a new household", async () => {
+  await renderApp();
+
+  expect(screen.getByRole("button", { name: "Add your first event" })).toBeOnTheScreen();
+});
+
+test("shows another member's event without any action", async () => {
+  const { household } = await renderApp();
+
+  await act(() => pushChanges(household.ben, [buildChange("event", { title: "Dentist" })]));
+
+  expect(await screen.findByText("Dentist")).toBeOnTheScreen();
+});
+
+test("moves to the new day on return to the foreground", async () => {
+  const { fakes } = await renderApp();
+
+  fakes.clock.setTime(Date.parse("2027-03-24T06:00:00Z"));
+  await act(async () => fakes.lifecycle.setActive(true));
+
+  expect(screen.getByText("Wednesday 24 March")).toBeOnTheScreen();
+});
+
+test("shows times in the new zone after travel", async () => {
+  const { fakes } = await renderApp({ changes: () => [buildChange("event")] });
+
+  fakes.clock.setRegion({ timeZone: "America/New_York" });
+  await act(async () => fakes.lifecycle.setActive(true));
+
+  expect(screen.getByText("10:00")).toBeOnTheScreen();
+});
