@@ -27,6 +27,8 @@ interface SectionListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
   emptyState?: ReactElement;
+  /** For a list that the keyboard would otherwise keep covering. */
+  dismissesKeyboardOnDrag?: boolean;
   ref?: Ref<FlashListRef<ListCell<Item>>>;
 }
 
@@ -55,6 +57,7 @@ export function SectionList<Item>({
   renderItem,
   header,
   emptyState,
+  dismissesKeyboardOnDrag,
   ref,
 }: SectionListProps<Item>): ReactElement {
   const styles = useStyles();
@@ -90,6 +93,7 @@ export function SectionList<Item>({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={dismissesKeyboardOnDrag ? "on-drag" : "none"}
       // Otherwise the list follows a checked row as it moves to another section.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}

@@ -1,0 +1,30 @@
+export const strings = {
+  label: "Search everything",
+  clear: "Clear search",
+  groups: {
+    event: "Events",
+    task: "Tasks",
+    recipe: "Recipes",
+    list_item: "Lists",
+    inventory_item: "Inventory",
+    list: "Notes",
+    loyalty_card: "Cards",
+    expense: "Expenses",
+  },
+  showAll: (count: number) => `Show all ${count}`,
+  idle: {
+    title: "Find anything",
+    hint: "Events, tasks, recipes, lists, notes, inventory, cards and expenses. Type at least 2 letters.",
+  },
+  noResults: (query: string) => ({
+    title: "Nothing found",
+    hint: `Nothing matches “${query}”. Try fewer or shorter words.`,
+  }),
+  done: "Done",
+  toDo: "To do",
+  inBasket: "In the basket",
+  shoppingList: "Shopping list",
+  note: "Note",
+  servings: (count: number) => `Serves ${count}`,
+  storageLocations: { freezer: "Freezer", medicine: "Medicine" },
+};
