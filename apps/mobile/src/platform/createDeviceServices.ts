@@ -7,6 +7,7 @@ import { clock } from "./clock";
 import { createCrashReporter } from "./crashReporter";
 import { createAlertServices } from "./createAlertServices";
 import { DatePicker } from "./DatePicker";
+import { files } from "./files";
 import { haptics } from "./haptics";
 import { lifecycle } from "./lifecycle";
 import { links } from "./links";
@@ -28,6 +29,7 @@ export function createDeviceServices(apiUrl: string): Services {
     lifecycle,
     links,
     sharing,
+    files,
     haptics,
     systemAppearance,
     viewCapture,

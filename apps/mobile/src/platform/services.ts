@@ -6,6 +6,7 @@ import type { AlertServices } from "./alertServices";
 import type { Clock } from "./clock";
 import type { CrashReporter } from "./crashReporter";
 import type { DatePickerProps } from "./DatePicker";
+import type { Files } from "./files";
 import type { Haptics } from "./haptics";
 import type { Lifecycle } from "./lifecycle";
 import type { Links } from "./links";
@@ -25,6 +26,7 @@ export interface Services extends AlertServices {
   lifecycle: Lifecycle;
   links: Links;
   sharing: Sharing;
+  files: Files;
   haptics: Haptics;
   systemAppearance: SystemAppearance;
   viewCapture: ViewCapture;

@@ -4,6 +4,7 @@ import { StackScreen } from "../../common/StackScreen";
 import { useAccount } from "../session";
 
 import { AccountRows } from "./AccountRows";
+import { DataRows } from "./DataRows";
 import { strings } from "./strings";
 
 /** The settings of a user who has no household. */
@@ -11,6 +12,7 @@ export function AccountScreen(): ReactElement {
   return (
     <StackScreen title={strings.accountTitle} subtitle={useAccount().email}>
       <AccountRows />
+      <DataRows />
     </StackScreen>
   );
 }

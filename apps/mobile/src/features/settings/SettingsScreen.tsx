@@ -10,6 +10,7 @@ import { type Preferences, useAccount, usePreferences, useRuntime, useServices }
 import { useCurrentMember, useHousehold, useSyncState } from "../sync";
 
 import { AccountRows } from "./AccountRows";
+import { DataRows } from "./DataRows";
 import { strings } from "./strings";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
@@ -52,6 +53,9 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
       </Section>
       <Section title={sections.account}>
         <AccountRows />
+      </Section>
+      <Section title={sections.data}>
+        <DataRows />
       </Section>
       <Text variant="caption" color="textMuted" align="center">
         {strings.version(useServices().appVersion)}

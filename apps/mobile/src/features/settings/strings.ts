@@ -14,6 +14,8 @@ export const strings = {
   crashReports: "Send crash reports",
   crashReportsHint: "They go to Google and hold nothing from your household.",
   privacy: "Privacy",
+  export: "Export data",
+  deleteAccount: "Delete account",
   version: (version: string) => `Mantel ${version}`,
   confirmEmail: {
     title: "Confirm your e-mail",
