@@ -6,6 +6,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
 import { buildApiUrl, type DevEnvironment } from "./environment";
+import { installBrowserShims } from "./fakes/browserShims";
 import { browserViewCapture } from "./fakes/browserViewCapture";
 import { createFakeServices, type FakeServices } from "./fakes/createFakeServices";
 
@@ -21,7 +22,7 @@ declare global {
       initialUrl?: string;
       isOffline?: boolean;
     };
-    mantel: { fakes: FakeServices; runtime: AppRuntime };
+    mantel: { fakes: FakeServices; runtime: AppRuntime; setFontScale: (fontScale: number) => void };
   }
 }
 
@@ -33,8 +34,9 @@ export function createBrowserEnvironment(): DevEnvironment {
     storage: AsyncStorage,
     region: options?.region ?? clock.getRegion(),
     createId: randomUUID,
+    createFileUri: (bytes) => URL.createObjectURL(new Blob([bytes])),
     viewCapture: browserViewCapture,
   });
-  window.mantel = { fakes, runtime: getAppRuntime(fakes) };
+  window.mantel = { fakes, runtime: getAppRuntime(fakes), setFontScale: installBrowserShims() };
   return { services: fakes, fakes, hasPanel: !options };
 }

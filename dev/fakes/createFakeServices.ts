@@ -5,6 +5,7 @@ import type { Services } from "@mantel/mobile/src/platform/services";
 import * as core from "./coreFakes";
 import { createFakeAlertServices, type FakeAlertServices } from "./createFakeAlertServices";
 import { FakeDatePicker } from "./FakeDatePicker";
+import { createFakeFiles, type FakeFiles } from "./files";
 
 export type FakeServices = Services &
   FakeAlertServices & {
@@ -12,12 +13,14 @@ export type FakeServices = Services &
     lifecycle: core.FakeLifecycle;
     links: core.FakeLinks;
     sharing: core.FakeSharing;
+    files: FakeFiles;
     haptics: core.FakeHaptics;
     crashReporter: core.FakeCrashReporter;
   };
 
 interface FakeServiceOptions extends Pick<Services, "connection" | "storage" | "createId" | "viewCapture"> {
   region: Region;
+  createFileUri: (bytes: ArrayBuffer, fileName: string) => string;
   clockOffsetMs?: number;
   platform?: "android" | "ios";
   initialUrl?: string;
@@ -29,11 +32,12 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
   const { storage, createId, viewCapture, platform } = options;
   const clock = core.createFakeClock(options.region, options.clockOffsetMs ?? 0);
   const lifecycle = core.createFakeLifecycle(options.isOffline ?? false);
+  const connection = core.addAirplaneMode(options.connection, lifecycle);
   const doNothing = (): void => undefined;
   return {
     ...createFakeAlertServices({ platform, getNow: clock.getTime }),
     appVersion: packageJson.version,
-    connection: core.addAirplaneMode(options.connection, lifecycle),
+    connection,
     storage,
     sessionStore: core.createFakeSessionStore(storage),
     clock,
@@ -41,6 +45,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     lifecycle,
     links: core.createFakeLinks(options.initialUrl ?? null),
     sharing: core.createFakeSharing(),
+    files: createFakeFiles(connection, options.createFileUri),
     haptics: core.createFakeHaptics(),
     systemAppearance: { overrideScheme: doNothing, setBackgroundColor: doNothing, hideSplash: doNothing },
     viewCapture,

@@ -30,6 +30,12 @@ function applyTextScale(scale: number): void {
   }
 }
 
+async function setTextScale(page: Page, scale: number): Promise<void> {
+  await page.evaluate((value) => window.mantel.setFontScale(value), scale);
+  await page.waitForTimeout(SETTLE_MS);
+  await page.evaluate(applyTextScale, scale);
+}
+
 /** Writes `<name>.<variant>.png` in light, dark, 320 points wide, and with 200% text. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const viewport = page.viewportSize();
@@ -46,8 +52,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.setViewportSize({ width: 320, height: 640 });
   await captureVariant("narrow");
   await page.setViewportSize(viewport);
-  await page.evaluate(applyTextScale, 2);
+  await setTextScale(page, 2);
   await captureVariant("large-text");
-  await page.evaluate(applyTextScale, 1);
+  await setTextScale(page, 1);
   await page.waitForTimeout(SETTLE_MS);
 }

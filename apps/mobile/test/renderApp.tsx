@@ -12,6 +12,8 @@ import { getAppRuntime } from "../src/app/appRuntime";
 import { NOW, REGION } from "./records";
 import { MemoryServer } from "./server/MemoryServer";
 
+// The tab navigator updates its state on a timer after each transition.
+const TAB_TRANSITION_MS = 60;
 const runtimes = [];
 
 afterEach(() => act(() => Promise.all(runtimes.splice(0).map((runtime) => runtime.stop()))));
@@ -48,6 +50,7 @@ export async function renderApp({ changes, user = "ana", prepare, backend, stora
     region: REGION,
     clockOffsetMs: NOW - Date.now(),
     createId: randomUUID,
+    createFileUri: (_bytes, fileName) => `file:///cache/${fileName}`,
     viewCapture: { capturePng: async (_view, fileName) => `file:///cache/${fileName}.png` },
     ...fakeOptions,
   });
@@ -57,18 +60,19 @@ export async function renderApp({ changes, user = "ana", prepare, backend, stora
   const runtime = getAppRuntime(fakes);
   runtimes.push(runtime);
   await settle();
+  await settle(TAB_TRANSITION_MS);
   return { server, household, serverRecords, fakes, runtime, storage };
 }
 
 /** Lets pending syncs finish. The in-memory server and storage need no timers. */
-export function settle() {
-  return act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+export function settle(delayMs = 0) {
+  return act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }
 
 /** Presses the last control with this name, which is the topmost. A row's name includes its subtitle. */
 export async function press(name, role = "button") {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-  await settle();
+  await settle(role === "tab" ? TAB_TRANSITION_MS : 0);
 }
 
 export function typeText(label, text) {

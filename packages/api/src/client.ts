@@ -79,8 +79,16 @@ export class ApiClient {
   }
 
   openChannel(householdId: string, onSignal: () => void): Channel {
-    const getAccessToken = (): string => this.tokens?.access_token ?? "";
-    return this.connection.openChannel({ householdId, getAccessToken, onSignal });
+    return this.connection.openChannel({
+      householdId,
+      getAccessToken: () => this.getAccessToken(),
+      onSignal,
+    });
+  }
+
+  /** For a transfer outside this client. The token is valid just after a request has succeeded. */
+  getAccessToken(): string {
+    return this.tokens?.access_token ?? "";
   }
 
   private async sendWithRefresh(request: Omit<HttpRequest, "token">): Promise<unknown> {

@@ -13,6 +13,7 @@ export * from "./data/Badge";
 export * from "./data/Banner";
 export * from "./data/Card";
 export * from "./data/EmptyState";
+export * from "./data/ProgressBar";
 export * from "./data/Row";
 export * from "./data/SectionList";
 export * from "./data/SkeletonRows";

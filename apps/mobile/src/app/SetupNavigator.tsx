@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { HouseholdSetupScreen } from "../features/household";
+import { privacyScreens } from "../features/privacy";
 import { accountScreens } from "../features/settings";
 
 import { renderScreens, Stack } from "./stack";
@@ -10,7 +11,7 @@ export function SetupNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="HouseholdSetup" component={HouseholdSetupScreen} />
-      {renderScreens(accountScreens)}
+      {renderScreens({ ...accountScreens, ...privacyScreens })}
     </Stack.Navigator>
   );
 }

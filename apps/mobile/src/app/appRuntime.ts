@@ -1,4 +1,5 @@
 import { memoizeByIdentity } from "../common/memoize";
+import { startExportCleanup } from "../features/privacy";
 import { createRuntime, type Runtime } from "../features/session";
 import type { Services } from "../platform/services";
 
@@ -13,7 +14,7 @@ export interface AppRuntime extends Runtime {
 /** Returns the process's one runtime, started on first use, so that only one sync engine writes storage. */
 export const getAppRuntime = memoizeByIdentity((services: Services): AppRuntime => {
   const runtime = createRuntime(services);
-  const effects = [...startAlertEffects(runtime)];
+  const effects = [...startAlertEffects(runtime), startExportCleanup(runtime)];
   const unsubscribe = services.lifecycle.subscribeToActivity((isActive) => {
     if (isActive) {
       runtime.clock.refresh();

@@ -1,14 +1,15 @@
-import { IconButton, Inline, Stack, Text, useOverlays } from "@mantel/ui";
+import { radii, sizes, spacing } from "@mantel/theme";
+import { createStyles, Icon, IconButton, Inline, Text, Touchable, useOverlays } from "@mantel/ui";
 import type { ReactElement } from "react";
 
 import { useAppNavigation } from "../../common/navigation";
-import { useHousehold } from "../sync";
 
 import { strings } from "./strings";
 
 export function HomeToolbar(): ReactElement {
   const navigation = useAppNavigation();
   const { showMenu } = useOverlays();
+  const styles = useStyles();
   const { add } = strings;
 
   function showAddMenu(): void {
@@ -27,12 +28,33 @@ export function HomeToolbar(): ReactElement {
 
   return (
     <Inline gap="sm">
-      <Stack isFlexible paddingHorizontal="xs">
-        <Text weight="bold" color="textMuted">
-          {useHousehold().name}
+      <Touchable
+        aria-label={strings.search}
+        onPress={() => navigation.navigate("Search")}
+        style={styles.search}
+      >
+        <Icon name="search" size={20} />
+        <Text color="textMuted" numberOfLines={1}>
+          {strings.search}
         </Text>
-      </Stack>
+      </Touchable>
+      <IconButton icon="card-outline" label={strings.cards} onPress={() => navigation.navigate("Cards")} />
       <IconButton variant="primary" icon="add" label={add.label} onPress={showAddMenu} />
     </Inline>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  search: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

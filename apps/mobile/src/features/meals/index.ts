@@ -1,2 +1,3 @@
 export * from "./logic";
 export * from "./MealRow";
+export * from "./routes";

@@ -10,7 +10,7 @@ import { cleanLine } from "../../common/text";
 import { useEditor } from "../../common/useEditor";
 import { checkRequiredText } from "../../common/validation";
 import { MemberChip, useCurrentMembers } from "../members";
-import { alignRecurrenceRule } from "../schedule";
+import { alignRecurrenceRule, RecurrenceRow } from "../schedule";
 import { useActiveHousehold, useDatePicker, useFormatter, useServices, useToday } from "../session";
 import { useDeleteWithUndo, useMutate, useRecord } from "../sync";
 
@@ -29,6 +29,7 @@ function TaskEditor({ original }: { original: TaskRecord | undefined }): ReactEl
   const { createId } = useServices();
   const { memberId } = useActiveHousehold();
   const members = useCurrentMembers();
+  const today = useToday();
   const mutate = useMutate();
   const toggleTask = useTaskToggle();
   const deleteWithUndo = useDeleteWithUndo();
@@ -50,6 +51,11 @@ function TaskEditor({ original }: { original: TaskRecord | undefined }): ReactEl
       due_date,
       recurrence_rule: rule && due_date && alignRecurrenceRule(rule, draft.due_date ?? due_date, due_date),
     });
+  }
+
+  function setRecurrenceRule(recurrence_rule: string | null): void {
+    // A rule counts from the due date, so a repeating task needs one.
+    update({ recurrence_rule, due_date: draft.due_date ?? (recurrence_rule && today) });
   }
 
   function saveTask(): void {
@@ -105,6 +111,13 @@ function TaskEditor({ original }: { original: TaskRecord | undefined }): ReactEl
       <Section title={editor.due} variant="label">
         <DueDateChips value={draft.due_date} onChange={setDueDate} />
       </Section>
+      <RowGroup>
+        <RecurrenceRow
+          rule={draft.recurrence_rule}
+          startDate={draft.due_date ?? today}
+          onChange={setRecurrenceRule}
+        />
+      </RowGroup>
       {original ? (
         <RowGroup>
           <SwitchRow
