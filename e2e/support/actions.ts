@@ -41,3 +41,8 @@ export async function restartApp(
   await page.evaluate((value) => sessionStorage.setItem("restartOptions", value), JSON.stringify(options));
   await page.reload();
 }
+
+export async function openSettings(page: Page): Promise<void> {
+  await openTab(page, "More");
+  await pressButton(page, "Settings");
+}
