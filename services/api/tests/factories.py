@@ -11,6 +11,7 @@ Json = dict[str, Any]
 
 REMINDER_REPORT = {
     "synced_changed_at": "2027-03-23T08:00:00.123000Z",
+    "scheduled_until": "2027-05-22T08:00:00Z",
     "can_notify": True,
     "can_trigger_alarms": False,
 }

@@ -41,6 +41,7 @@ VALID_VALUES = {
     "context": "",
     "mutations": [],
     "synced_changed_at": "2027-03-23T08:00:00Z",
+    "scheduled_until": "2027-05-22T08:00:00Z",
     "can_notify": True,
     "can_trigger_alarms": True,
 }

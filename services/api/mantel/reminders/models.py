@@ -20,6 +20,7 @@ class DeviceReminderReport(Base):
     household_id: Mapped[UUID] = mapped_column(index=True)
     member_id: Mapped[UUID]
     synced_changed_at: Mapped[datetime]
+    scheduled_until: Mapped[datetime]
     can_notify: Mapped[bool]
     can_trigger_alarms: Mapped[bool]
     reported_at: Mapped[datetime]

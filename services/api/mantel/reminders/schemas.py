@@ -7,6 +7,8 @@ from mantel.openapi import ApiModel
 
 class ReminderReportRequest(ApiModel):
     synced_changed_at: Instant
+    # A device schedules a limited number of reminders, so it has only those that trigger before this.
+    scheduled_until: Instant
     can_notify: bool
     can_trigger_alarms: bool
 

@@ -383,6 +383,7 @@ def upgrade() -> None:
         sa.Column("household_id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("synced_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scheduled_until", sa.DateTime(timezone=True), nullable=False),
         sa.Column("can_notify", sa.Boolean(), nullable=False),
         sa.Column("can_trigger_alarms", sa.Boolean(), nullable=False),
         sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
