@@ -56,7 +56,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             style={styles.tab}
             onPress={() => {
               navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-              navigation.navigate(name);
+              // A second tap drops the params, which returns a tab to today.
+              navigation.navigate(name, isSelected ? undefined : route.params);
             }}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>

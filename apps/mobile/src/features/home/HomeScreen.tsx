@@ -1,5 +1,5 @@
 import { EmptyState, IconTile, Row, RowGroup, Screen, Section, Stack } from "@mantel/ui";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { IsoDate } from "../../common/dates";
@@ -17,6 +17,9 @@ import { HomeToolbar } from "./HomeToolbar";
 import { RemainingSection } from "./RemainingSection";
 import { strings } from "./strings";
 
+// More would push the next event off the screen.
+const MAX_FINISHED_ROW_COUNT = 2;
+
 export function HomeScreen(): ReactElement {
   const records = useRecords();
   const { memberId } = useActiveHousehold();
@@ -27,6 +30,10 @@ export function HomeScreen(): ReactElement {
     [records, memberId, now, formatter],
   );
   const { today, tomorrow, todayEntries, tomorrowEntries, meals } = data;
+  const [expandedDate, setExpandedDate] = useState<IsoDate>();
+  const unfinishedEntries = todayEntries.filter(({ emphasis }) => emphasis !== "finished");
+  const finishedCount = todayEntries.length - unfinishedEntries.length;
+  const isCollapsed = finishedCount > MAX_FINISHED_ROW_COUNT && expandedDate !== today;
   const hasEvents = records.event.size > 0;
   const isAlone = useCurrentMembers().length === 1;
 
@@ -36,7 +43,23 @@ export function HomeScreen(): ReactElement {
       <ReliabilityBanner />
       <Section variant="title" title={strings.today} detail={formatter.formatDate(today, "full")}>
         <RowGroup>
-          {hasEvents ? renderAgenda(todayEntries, today, strings.noEvents.today) : <FirstEventPrompt />}
+          {isCollapsed ? (
+            <Row
+              icon="chevron-down"
+              title={strings.showFinished(finishedCount)}
+              titleColor="textMuted"
+              onPress={() => setExpandedDate(today)}
+            />
+          ) : null}
+          {hasEvents ? (
+            renderAgenda(
+              isCollapsed ? unfinishedEntries : todayEntries,
+              today,
+              strings.noEvents[isCollapsed ? "restOfToday" : "today"],
+            )
+          ) : (
+            <FirstEventPrompt />
+          )}
           {meals.map((meal) => (
             <MealRow key={meal.slot} date={today} slot={meal.slot} meal={meal} />
           ))}

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { pushChanges } from "../../../../../dev/demo/household";
-import { buildChange } from "../../../test/records";
+import { buildChange, buildSchedule } from "../../../test/records";
 import { renderApp } from "../../../test/renderApp";
 
 test("suggests the first event to a new household", async () => {
@@ -34,4 +34,12 @@ test("shows times in the new zone after travel", async () => {
   await act(async () => fakes.lifecycle.setActive(true));
 
   expect(screen.getByText("10:00")).toBeOnTheScreen();
+});
+
+test("folds three finished events into one row", async () => {
+  const schedule = buildSchedule("2027-03-23T08:00", "2027-03-23T09:00");
+
+  await renderApp({ changes: () => [1, 2, 3].map(() => buildChange("event", { schedule })) });
+
+  expect(screen.getByRole("button", { name: "Show 3 finished" })).toBeOnTheScreen();
 });

@@ -14,13 +14,19 @@ export const strings = {
       ? `In ${minutes} min`
       : `In ${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ""}`,
   inProgress: "Now",
+  showFinished: (count: number) => `Show ${count} finished`,
   finished: "Finished",
   firstEvent: {
     title: "A clear day",
     hint: "What you add here, everyone at home sees.",
     action: "Add your first event",
   },
-  noEvents: { today: "Nothing planned today", tomorrow: "Nothing planned yet", hint: "Add an event" },
+  noEvents: {
+    today: "Nothing planned today",
+    restOfToday: "Nothing else today",
+    tomorrow: "Nothing planned yet",
+    hint: "Add an event",
+  },
   nothingRemaining: { title: "All caught up", hint: "Add a task" },
   getStarted: {
     title: "Get started",

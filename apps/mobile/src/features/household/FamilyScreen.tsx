@@ -3,6 +3,7 @@ import {
   Badge,
   Button,
   Card,
+  IconTile,
   type MenuItem,
   Row,
   RowGroup,
@@ -36,7 +37,8 @@ export function FamilyScreen(): ReactElement {
           <MemberRow key={member.id} member={member} />
         ))}
         <Row
-          icon="add"
+          leading={<IconTile icon="add" tone="primary" />}
+          subtitle={family.addHint}
           title={family.add}
           titleColor="primary"
           isTitleBold

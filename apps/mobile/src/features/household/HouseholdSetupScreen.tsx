@@ -27,8 +27,10 @@ export function HouseholdSetupScreen(): ReactElement {
         />
       }
     >
-      <Stack isFlexible gap="lg" paddingHorizontal="xs">
-        <Text color="textMuted">{setup.hint}</Text>
+      <Stack isFlexible gap="lg">
+        <Stack paddingHorizontal="xs">
+          <Text color="textMuted">{setup.hint}</Text>
+        </Stack>
         {wasRemoved ? <Banner tone="warning" icon="information-circle" {...setup.removed} /> : null}
         <SegmentedControl labels={setup.modes} value={mode} onChange={setMode} />
         {mode === "create" ? <CreateHouseholdForm /> : <JoinHouseholdForm />}

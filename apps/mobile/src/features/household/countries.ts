@@ -33,12 +33,12 @@ export function getCurrency(countryCode: string): string {
   return findCountry(countryCode)?.currency ?? DEFAULT_CURRENCY;
 }
 
-/** Matches the English name, the native name or the code. Names that start with `query` come first. */
+/** Matches the start of a word in the English name, the native name or the code. Names that start with `query` come first. */
 export function searchCountries(query: string): Country[] {
   const foldedQuery = foldText(cleanLine(query));
   const isPrefixMatch = (country: Country): number => Number(foldText(country.name).startsWith(foldedQuery));
   return COUNTRIES.filter(({ name, nativeName, code }) =>
-    foldText(`${name} ${nativeName} ${code}`).includes(foldedQuery),
+    foldText(` ${name} ${nativeName} ${code}`).includes(` ${foldedQuery}`),
   ).sort(
     (first, second) => isPrefixMatch(second) - isPrefixMatch(first) || compareNames(first.name, second.name),
   );
