@@ -1,9 +1,13 @@
 import type { ScreenDefinitions } from "../../common/navigation";
 
+import { WidgetsHelpScreen } from "./WidgetsHelpScreen";
+
 declare module "../../common/navigation" {
   interface RouteParams {
     WidgetsHelp: undefined;
   }
 }
 
-export const widgetScreens: ScreenDefinitions = {};
+export const widgetScreens: ScreenDefinitions = {
+  WidgetsHelp: { component: WidgetsHelpScreen },
+};

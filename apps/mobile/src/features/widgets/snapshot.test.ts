@@ -5,10 +5,13 @@ import { buildTimeline } from "../../platform/widgets/ios/buildTimeline";
 import { buildWidgetLayout } from "../../platform/widgets/layout/buildWidgetLayout";
 import { parseSnapshot } from "../../platform/widgets/parseSnapshot";
 import { WIDGET_NAMES } from "../../platform/widgets/types";
+import { getMealSlotId } from "../meals/logic";
 
 import { buildWidgetSnapshot } from "./snapshot";
 
 const buildSnapshot = (records, now = NOW) => buildWidgetSnapshot(buildRecords(records), now, REGION);
+const buildDinner = (date, free_text, recipe_id = null) =>
+  buildRecord("meal_slot", { id: getMealSlotId(date, "dinner"), date, content: { recipe_id, free_text } });
 const weekly = { recurrence_rule: "FREQ=WEEKLY" };
 
 test("covers 14 days from the local date", () => {
@@ -76,7 +79,7 @@ test("leaves out a cancelled occurrence", () => {
 test("names a meal after its recipe's current name", () => {
   const snapshot = buildSnapshot([
     buildRecord("recipe", { id: "risotto", name: "Pumpkin risotto" }),
-    buildRecord("meal_slot", { content: { recipe_id: "risotto", free_text: "Risotto" } }),
+    buildDinner("2027-03-23", "Risotto", "risotto"),
   ]);
 
   expect(snapshot.days["2027-03-23"].dinner).toBe("Pumpkin risotto");
@@ -95,8 +98,8 @@ describe("with the app closed and offline for three days", () => {
       title: "Choir",
       schedule: buildSchedule("2027-03-19T19:00", "2027-03-19T20:00", weekly),
     }),
-    buildRecord("meal_slot"),
-    buildRecord("meal_slot", { date: "2027-03-26", content: { recipe_id: null, free_text: "Pizza" } }),
+    buildDinner("2027-03-23", "Fish pie"),
+    buildDinner("2027-03-26", "Pizza"),
   ]);
   const friday = new Date("2027-03-26T00:00");
   const expectedLabels = ["Friday 26 March", "Today. 19:00, Choir", "Dinner: Pizza"];

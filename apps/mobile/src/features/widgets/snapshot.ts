@@ -8,10 +8,11 @@ import {
   type SnapshotEvent,
   type WidgetSnapshot,
 } from "../../platform/widgets/types";
+import { findMeal, type Slot } from "../meals/logic";
 import { findMembers, getMemberTone } from "../members/logic";
 import { groupOccurrencesByDate, listOccurrences } from "../schedule/logic";
 
-export const SNAPSHOT_DAY_COUNT = 14;
+const SNAPSHOT_DAY_COUNT = 14;
 const MAX_NAME_LENGTH = 12;
 
 /** Returns "Dani" or "Dani +2", short enough to leave the row to the title. */
@@ -46,13 +47,8 @@ export function buildWidgetSnapshot(records: Records, now: number, region: Regio
   const days: Record<string, SnapshotDay> = {};
   for (const date of listDates(range)) {
     const allDayEvents = (allDayByDate.get(date) ?? []).map(({ event }) => describeEvent(records, event));
-    days[date] = { allDayEvents, lunch: null, dinner: null };
-  }
-  for (const { date, slot, content } of records.meal_slot.values()) {
-    const day = days[date];
-    if (day) {
-      day[slot] = (content.recipe_id && records.recipe.get(content.recipe_id)?.name) || content.free_text;
-    }
+    const getMealName = (slot: Slot): string | null => findMeal(records, date, slot)?.name ?? null;
+    days[date] = { allDayEvents, lunch: getMealName("lunch"), dinner: getMealName("dinner") };
   }
 
   return {

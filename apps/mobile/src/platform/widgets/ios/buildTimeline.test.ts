@@ -11,7 +11,7 @@ import { WIDGET_NAMES } from "../types";
 import { buildTimeline } from "./buildTimeline";
 
 const findLabelAt = (timeline, time) =>
-  timeline.findLast(({ date }) => date <= new Date(time)).props.medium.label;
+  timeline.findLast(({ date }) => date <= new Date(time)).props.small.label;
 
 test("has an entry for now, for each event's end and for midnight", () => {
   const timeline = buildTimeline("EventsWidget", SAMPLE_SOURCES.planned, SAMPLE_NOW);

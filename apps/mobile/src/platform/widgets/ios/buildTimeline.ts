@@ -1,21 +1,23 @@
 import { addDays, startOfDay } from "date-fns";
 
 import { buildWidgetLayout } from "../layout/buildWidgetLayout";
+import { buildDateLayout } from "../layout/dateLayout";
 import { buildMessageLayout, HOME_URL } from "../layout/messageLayout";
 import { WIDGET_PADDING, type WidgetLayout } from "../layout/nodes";
-import { getNextChange } from "../selectDay";
+import { getNextChange, selectDay } from "../selectDay";
 import { strings } from "../strings";
 import type { WidgetName, WidgetSource } from "../types";
 
 /** The smallest size of each family among the iPhones that the app supports. */
 export const FAMILY_SIZES = { small: { width: 148, height: 148 }, medium: { width: 321, height: 148 } };
-const TIMELINE_DAY_COUNT = 60;
+const DATE_DAY_COUNT = 60;
 /** WidgetKit renders every entry at once within 30 MB. Past this count, only midnights get an entry. */
 const MAX_INTRADAY_ENTRY_COUNT = 100;
 
 export interface IosWidgetProps {
   small: WidgetLayout;
-  medium: WidgetLayout;
+  /** Absent for a widget that has only the small family. */
+  medium?: WidgetLayout;
   padding: typeof WIDGET_PADDING;
 }
 
@@ -33,31 +35,43 @@ function buildProps(name: WidgetName, source: WidgetSource, date: Date): IosWidg
 }
 
 /** WidgetKit keeps showing the last entry, so the date widget ends with a message and never a wrong date. */
-function buildExpiredDateProps(): IosWidgetProps {
-  const layout = buildMessageLayout({
-    header: { type: "spacer" },
+function buildDateTimeline(now: Date): TimelineEntry[] {
+  const size = FAMILY_SIZES.small;
+  const header = { type: "spacer" } as const;
+  const expiredLayout = buildMessageLayout({
+    header,
     heading: strings.today,
     message: strings.outOfDate,
     url: HOME_URL,
-    size: FAMILY_SIZES.small,
+    size,
   });
-  return { small: layout, medium: layout, padding: WIDGET_PADDING };
+  return Array.from({ length: DATE_DAY_COUNT + 1 }, (_, dayOffset) => {
+    const date = dayOffset === 0 ? now : startOfDay(addDays(now, dayOffset));
+    const layout = dayOffset < DATE_DAY_COUNT ? buildDateLayout(date, size) : expiredLayout;
+    return { date, props: { small: layout, padding: WIDGET_PADDING } };
+  });
 }
 
-/** Returns an entry for `now`, and one for each later instant at which the widget's content changes. */
-export function buildTimeline(name: WidgetName, source: WidgetSource, now: Date): TimelineEntry[] {
-  const end = startOfDay(addDays(now, TIMELINE_DAY_COUNT));
+function buildSnapshotTimeline(name: WidgetName, source: WidgetSource, now: Date): TimelineEntry[] {
   const entries: TimelineEntry[] = [];
   let previousJson = "";
   let date = now;
-  while (date < end) {
+  for (;;) {
     const props = buildProps(name, source, date);
     const json = JSON.stringify(props);
     if (json !== previousJson) entries.push({ date, props });
     previousJson = json;
-    const hasRoom = name !== "DateWidget" && entries.length < MAX_INTRADAY_ENTRY_COUNT;
-    date = hasRoom ? getNextChange(source, date) : startOfDay(addDays(date, 1));
+    // The signed-out and out-of-date states last until the next snapshot.
+    if (typeof selectDay(source, date) === "string") return entries;
+    date =
+      entries.length < MAX_INTRADAY_ENTRY_COUNT ? getNextChange(source, date) : startOfDay(addDays(date, 1));
   }
-  if (name === "DateWidget") entries.push({ date: end, props: buildExpiredDateProps() });
-  return entries;
+}
+
+/** Returns an entry for `now`, and one for each later instant at which the widget's content changes. */
+export function buildTimeline(name: WidgetName, source: WidgetSource, now: Date): TimelineEntry[] {
+  if (name === "DateWidget") return buildDateTimeline(now);
+  // The end of an event changes nothing in the meal widget.
+  const isEventFree = name === "MealWidget" && typeof source !== "string";
+  return buildSnapshotTimeline(name, isEventFree ? { ...source, timedEvents: [] } : source, now);
 }

@@ -1,0 +1,3 @@
+export * from "./householdEffect";
+export * from "./serialTask";
+export * from "./syncTriggers";
