@@ -24,6 +24,8 @@ export interface FakeAlarms extends AlarmService {
   ringDue(now?: number): void;
 }
 
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+
 const PASSING_STATUS: Record<AlarmService["platform"], ReliabilityStatus> = {
   android: {
     exactAlarms: true,
@@ -42,11 +44,22 @@ export function createFakeAlarms(
 ): FakeAlarms {
   const listeners = new Set<(state: RingingState) => void>();
   const deliveredKeys = new Set<string>();
+  let timer: NodeJS.Timeout | undefined;
   const getRingingState = (): RingingState => ({ alarms: fake.ringing, isSounding: false });
 
   function setRinging(alarms: Alarm[]): void {
     fake.ringing = alarms;
+    registerNextTrigger();
     listeners.forEach((listener) => listener(getRingingState()));
+  }
+
+  /** Rings the earliest alarm on time. The timer does not keep a Node process alive. */
+  function registerNextTrigger(): void {
+    clearTimeout(timer);
+    const delay = Math.min(...[...fake.planned, ...fake.extra].map(({ triggerAt }) => triggerAt - getNow()));
+    if (delay > MAX_TIMER_DELAY_MS) return;
+    timer = setTimeout(() => fake.ringDue(), Math.max(delay, 1));
+    timer.unref?.();
   }
 
   const fake: FakeAlarms = {
@@ -62,6 +75,7 @@ export function createFakeAlarms(
       const isDue = ({ triggerAt }: Alarm): boolean => triggerAt <= getNow();
       const upcoming = alarms.filter((alarm) => !isDue(alarm) && !deliveredKeys.has(alarm.key));
       fake.planned = [...fake.planned.filter(isDue), ...upcoming];
+      registerNextTrigger();
       return { firstOmittedAt: null };
     },
     async clearAlarms() {
@@ -72,6 +86,7 @@ export function createFakeAlarms(
     async scheduleTestAlarm(alarm) {
       if (fake.isFailing) throw new Error("scheduleTestAlarm failed: isFailing=true");
       fake.extra.push(alarm);
+      registerNextTrigger();
     },
     getReliabilityStatus: async () => ({
       notifications: notifications.permission === "granted",
@@ -95,7 +110,7 @@ export function createFakeAlarms(
     },
     ringDue(now = getNow()) {
       const due = [...fake.planned, ...fake.extra].filter(({ triggerAt }) => triggerAt <= now);
-      if (due.length === 0) return;
+      if (due.length === 0) return registerNextTrigger();
       due.forEach(({ key }) => deliveredKeys.add(key));
       fake.planned = fake.planned.filter((alarm) => !due.includes(alarm));
       fake.extra = fake.extra.filter((alarm) => !due.includes(alarm));

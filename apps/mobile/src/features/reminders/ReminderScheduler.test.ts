@@ -1,4 +1,5 @@
 import { createFakeAlertServices } from "../../../../../dev/fakes/createFakeAlertServices";
+import { createMemoryStorage } from "../../../../../dev/fakes/memoryStorage";
 import { buildRecord, buildRecords, buildSchedule, formatter, NOW } from "../../../test/records";
 import { addDays } from "../../common/dates";
 
@@ -14,13 +15,10 @@ const listTimes = (entries) => entries.map(({ triggerAt }) => new Date(triggerAt
 
 function createDevice(platform = "android") {
   let now = NOW;
-  const values = new Map();
-  const storage = {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+  const services = {
+    ...createFakeAlertServices({ platform, getNow: () => now }),
+    storage: createMemoryStorage(),
   };
-  const services = { ...createFakeAlertServices({ platform, getNow: () => now }), storage };
   const device = {
     ...services,
     scheduler: new ReminderScheduler(services),

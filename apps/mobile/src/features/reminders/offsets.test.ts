@@ -19,11 +19,12 @@ test.each([
 test.each([
   [" 7 ", "days", { offsetMinutes: 10080 }],
   ["169", "hours", { error: "A reminder can be at most 7 days before." }],
+  ["1", "hours", { error: "This event already has a reminder at that time." }],
   ["", "minutes", { error: "Enter a whole number." }],
   ["-5", "minutes", { error: "Enter a whole number." }],
   ["1.5", "hours", { error: "Enter a whole number." }],
 ])("parses %j %s", (text, unit, expected) => {
-  expect(parseOffset(text, unit)).toEqual(expected);
+  expect(parseOffset({ amountText: text, unit }, [60])).toEqual(expected);
 });
 
 test("starts a new reminder from an offset that the event does not have", () => {

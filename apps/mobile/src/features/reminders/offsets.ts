@@ -13,8 +13,8 @@ import { formatCount } from "../../common/text";
 import { ALL_DAY_ANCHOR_TIME } from "./plan";
 import { strings } from "./strings";
 
-export const UNIT_MINUTES = { minutes: 1, hours: 60, days: 1440 };
-export type OffsetUnit = keyof typeof UNIT_MINUTES;
+const UNIT_MINUTES = { minutes: 1, hours: 60, days: 1440 };
+type OffsetUnit = keyof typeof UNIT_MINUTES;
 
 const WEEK_MINUTES = 7 * UNIT_MINUTES.days;
 const TIMED_PRESETS = [0, 5, 15, 30, 60, 120, UNIT_MINUTES.days, WEEK_MINUTES];
@@ -34,27 +34,36 @@ export function getDefaultOffset(isAllDay: boolean, usedOffsets: number[]): numb
   );
 }
 
+/** An offset as the user types it. */
+export interface OffsetInput {
+  amountText: string;
+  unit: OffsetUnit;
+}
+
 /** Returns `offsetMinutes` in the largest unit that divides it. */
-export function splitOffset(offsetMinutes: number): { amount: number; unit: OffsetUnit } {
+export function splitOffset(offsetMinutes: number): OffsetInput {
   const units = ["days", "hours"] as const;
   const unit =
     units.find((name) => offsetMinutes > 0 && offsetMinutes % UNIT_MINUTES[name] === 0) ?? "minutes";
-  return { amount: offsetMinutes / UNIT_MINUTES[unit], unit };
+  return { amountText: String(offsetMinutes / UNIT_MINUTES[unit]), unit };
 }
 
-export function parseOffset(text: string, unit: OffsetUnit): { offsetMinutes: number } | { error: string } {
-  if (!/^\d+$/.test(text.trim())) return { error: strings.editor.invalidAmount };
-  const offsetMinutes = Number(text) * UNIT_MINUTES[unit];
-  return offsetMinutes > limits.Reminder.offset_minutes.maximum
-    ? { error: strings.editor.tooEarly }
-    : { offsetMinutes };
+/** Returns either the offset or the reason that it is refused. */
+export function parseOffset(
+  { amountText, unit }: OffsetInput,
+  usedOffsets: number[],
+): { offsetMinutes?: number; error?: string } {
+  if (!/^\d+$/.test(amountText.trim())) return { error: strings.editor.invalidAmount };
+  const offsetMinutes = Number(amountText) * UNIT_MINUTES[unit];
+  if (offsetMinutes > limits.Reminder.offset_minutes.maximum) return { error: strings.editor.tooEarly };
+  return usedOffsets.includes(offsetMinutes) ? { error: strings.editor.duplicate } : { offsetMinutes };
 }
 
 /** Returns "30 minutes", "2 hours" or "1 week". */
-export function formatDuration(minuteCount: number): string {
+function formatDuration(minuteCount: number): string {
   if (minuteCount === WEEK_MINUTES) return formatCount(1, "week");
-  const { amount, unit } = splitOffset(minuteCount);
-  return formatCount(amount, unit.slice(0, -1));
+  const { amountText, unit } = splitOffset(minuteCount);
+  return formatCount(Number(amountText), unit.slice(0, -1));
 }
 
 /** Returns "30 minutes before" or, for an all-day event, "1 day before at 18:00". */

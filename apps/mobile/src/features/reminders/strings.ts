@@ -66,7 +66,7 @@ const checks: Record<ReliabilityCheck, CheckStrings> = {
 };
 
 const kinds: Record<Reminder["kind"], { label: string; hint: string }> = {
-  normal: { label: "Notification", hint: "A normal notification" },
+  normal: { label: "Notification", hint: "Quiet in Do Not Disturb" },
   enhanced: { label: "Alarm", hint: "Rings even in Do Not Disturb" },
 };
 
@@ -96,19 +96,26 @@ export const strings = {
     remove: "Remove reminder",
   },
   permission: {
-    title: "Let Mantel remind you?",
-    notifications: "Reminders arrive as notifications, so your phone will ask you to allow them.",
-    alarmTitle: "Let alarms ring?",
-    systemAlarms:
-      "Your phone will ask you to allow alarms, so that they ring in Silent mode and during a Focus.",
-    exactAlarms: "To ring on time, Mantel needs “Alarms and reminders” turned on in your phone’s settings.",
-    confirm: "Continue",
-    cancel: "Not now",
+    notifications: {
+      title: "Let Mantel remind you?",
+      message: "Reminders arrive as notifications, so they need to be allowed on this phone.",
+    },
+    systemAlarms: {
+      title: "Let alarms ring?",
+      message: "With your permission, an alarm rings even in Silent mode and during a Focus.",
+    },
+    exactAlarms: {
+      title: "Let alarms ring on time?",
+      message: "Without “Alarms and reminders” turned on for Mantel, your phone may deliver an alarm late.",
+    },
+    confirmLabel: "Continue",
+    cancelLabel: "Not now",
   },
   devices: {
     scheduled: (name: string) => `Set on ${name}’s phone`,
     later: (name: string) => `${name}’s phone will set this nearer the time`,
     waiting: (name: string) => `${name}’s phone hasn’t got this yet`,
+    failed: (name: string) => `Couldn’t be set on ${name}’s phone`,
     alarmsOff: (name: string) => `Alarms are off on ${name}’s phone`,
     remindersOff: (name: string) => `Reminders are off on ${name}’s phone`,
     checking: (name: string) => `Checking ${name}’s phone…`,
@@ -132,6 +139,7 @@ export const strings = {
       title: "Reminders couldn’t be set",
       message: "Some won’t ring on this phone. Tap to try again.",
     },
+    badge: (count: number) => `${count} to fix`,
     fix: "Fix",
     fixLabel: (title: string) => `Fix: ${title}`,
     fixFailed: "Couldn’t open settings. Find Mantel in your phone’s Settings app.",
@@ -154,13 +162,16 @@ export const strings = {
         "Before iOS 26, an alarm is a notification: it sounds once, isn’t full screen, and Silent mode mutes it.",
     },
   },
+  householdReminders: {
+    title: "Remind me of events I’m not in",
+    hint: "For children’s events, and those for everyone.",
+  },
   banner: {
     alarms: "Alarms may not ring",
     reminders: "Reminders are off",
     message: "Check Notification reliability to fix it.",
   },
   alarm: {
-    label: "Alarm",
     snooze: "Snooze 5 minutes",
     dismiss: "Dismiss",
     failed: "That didn’t work. Try again.",

@@ -16,6 +16,7 @@ export function createRingtone(): Ringtone {
       // If the audio mode is refused, the ringtone still plays unless the device is in Silent mode.
       setAudioModeAsync({ playsInSilentMode: true }).then(startPlayback, startPlayback);
       return () => {
+        if (isStopped) return;
         isStopped = true;
         player.pause();
         player.remove();

@@ -53,6 +53,6 @@ export interface AlarmService {
 }
 
 export interface Ringtone {
-  /** Loops the alarm sound, and returns a function that stops it. */
+  /** Loops the alarm sound, and returns an idempotent function that stops it. */
   play(): () => void;
 }

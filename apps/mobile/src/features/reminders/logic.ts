@@ -1,0 +1,2 @@
+export * from "./effect";
+export { buildReminderPlan, type PlannedReminder } from "./plan";
