@@ -1,6 +1,7 @@
 import { deleteRecord } from "@mantel/sync";
 
 import { addDays, convertToDate } from "../../apps/mobile/src/common/dates";
+import { commonStrings } from "../../apps/mobile/src/common/strings";
 import { getField, getText, openLink, pressButton, setOffline } from "../support/actions";
 import { captureScreen } from "../support/capture";
 import { buildEvent, pickChip } from "../support/events";
@@ -33,9 +34,27 @@ test("a repeating event", async ({ demoHousehold, openDevice }) => {
   await page.getByRole("radio", { name: "After a number" }).click();
   await page.getByRole("radio", { name: "Monthly" }).click();
   await captureScreen(page, "event-repeat-monthly");
-  await pressButton(page, "Done");
-  await pressButton(page, "Delete event");
+});
+
+test("the scope of a change to a series", async ({ demoHousehold, openDevice }) => {
+  const page = await openDevice(demoHousehold.ana);
+  await pressButton(page, /^Swimming/);
+  await pressButton(page, "Edit");
+  await getField(page, "Title").fill("Swimming gala");
+  await pressButton(page, "Save");
   await captureScreen(page, "event-scope");
+});
+
+test("an event deleted while it is edited", async ({ household, openDevice }) => {
+  const event = buildEvent("Weekend in Galway", "2027-03-23", "2027-03-25");
+  await pushChanges(household.ben, [event]);
+  const page = await openDevice(household.ana);
+  await pressButton(page, /^Weekend/);
+  await pressButton(page, "Edit");
+  await getField(page, "Title").waitFor();
+  await pushChanges(household.ben, [deleteRecord(event)]);
+  await getText(page, commonStrings.deletedWhileEditing.title).waitFor();
+  await captureScreen(page, "event-editor-deleted");
 });
 
 test("the detail", async ({ demoHousehold, openDevice }) => {

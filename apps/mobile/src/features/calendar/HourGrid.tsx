@@ -18,6 +18,7 @@ const LABEL_WIDTH = 56;
 const MAX_LABEL_SCALE = 1.1;
 const MAX_FONT_SCALE = 2;
 const MORNING_MINUTE = 8 * 60;
+const NARROW_BLOCK_WIDTH = 150;
 const NOW_DOT_SIZE = 8;
 
 interface HourGridProps {
@@ -82,7 +83,7 @@ export function HourGrid({ date, blocks, onAdd }: HourGridProps): ReactElement {
         })}
         {/* Behind the blocks, so that it strikes through no title. */}
         {nowMinute === undefined ? null : (
-          <View testID="current-time" style={[styles.now, { top: getY(nowMinute) - NOW_DOT_SIZE / 2 }]}>
+          <View style={[styles.now, { top: getY(nowMinute) - NOW_DOT_SIZE / 2 }]}>
             <Dot tone="primary" size={NOW_DOT_SIZE} />
             <View style={styles.nowLine} />
           </View>
@@ -119,25 +120,32 @@ function Block({ block, date, top, height }: BlockProps): ReactElement {
   const unscaledHeight = ((block.endMinute - block.startMinute) / 60) * HOUR_HEIGHT;
   const titleHeight = unscaledHeight - textSizes.caption.lineHeight - 2 * spacing.xs;
   const lineCount = Math.max(Math.floor(titleHeight / textSizes.bodySmall.lineHeight), 1);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isNarrow = (windowWidth * columnSpan) / columnCount < NARROW_BLOCK_WIDTH * fontScale;
   const hasLocation = lineCount > (columnSpan === columnCount ? 1 : 2);
   return (
     <View style={[styles.block, { top, height, left, width }]}>
       {occurrences.length > 1 ? (
-        <OverflowTile block={block} date={date} />
+        <OverflowTile block={block} date={date} lineCount={lineCount} />
       ) : (
         <OccurrenceTile
           occurrence={occurrences[0]}
           date={date}
           titleLineCount={hasLocation ? lineCount - 1 : lineCount}
           hasLocation={hasLocation}
-          isNarrow={columnSpan / columnCount < 1 / 2}
+          isNarrow={isNarrow}
         />
       )}
     </View>
   );
 }
 
-function OverflowTile({ block: { occurrences }, date }: Pick<BlockProps, "block" | "date">): ReactElement {
+/** Stands for the events that have no column of their own, and opens their list. */
+function OverflowTile({
+  block: { occurrences },
+  date,
+  lineCount,
+}: Pick<BlockProps, "block" | "date"> & { lineCount: number }): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
   const members = useTable("member");
@@ -155,9 +163,14 @@ function OverflowTile({ block: { occurrences }, date }: Pick<BlockProps, "block"
       onPress={() => showMenu({ title, items })}
       style={[tileStyles.tile, styles.overflow]}
     >
-      <Text variant="bodySmall" weight="bold">
+      <Text variant="caption" weight="bold" color="textMuted" numberOfLines={1}>
         {strings.more(occurrences.length)}
       </Text>
+      {occurrences.slice(0, lineCount).map(({ key, event }) => (
+        <Text key={key} variant="caption" weight="bold" numberOfLines={1}>
+          {event.title}
+        </Text>
+      ))}
     </Touchable>
   );
 }

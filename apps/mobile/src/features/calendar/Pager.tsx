@@ -1,5 +1,5 @@
 import { durations } from "@mantel/theme";
-import { type ReactElement, type ReactNode, useDeferredValue, useEffect } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue, useLayoutEffect } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -33,12 +33,11 @@ export function Pager({ index, renderPage, hasPage, onTurn }: PagerProps): React
   const minOffset = hasPage(-1) ? -1 : 0;
   const maxOffset = hasPage(1) ? 1 : 0;
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     position.set(Math.abs(position.get() - index) <= 1 ? withTiming(index, ANIMATION) : index);
   }, [index, position]);
 
   const swipe = Gesture.Pan()
-    .withTestId("calendar-swipe")
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => {

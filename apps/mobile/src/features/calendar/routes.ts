@@ -1,5 +1,5 @@
 import type { LinkResolvers, ScreenDefinitions, TabDefinitions } from "../../common/navigation";
-import { isSupportedDate } from "../schedule";
+import { parseSupportedDate } from "../schedule";
 
 import { CalendarScreen } from "./CalendarScreen";
 
@@ -9,7 +9,7 @@ export const calendarScreens: ScreenDefinitions = {};
 
 export const calendarLinks: LinkResolvers = {
   calendar({ query }) {
-    const date = query.date && isSupportedDate(query.date) ? query.date : undefined;
+    const date = parseSupportedDate(query.date);
     return { name: "Tabs", params: { screen: "Calendar", params: { date } } };
   },
 };

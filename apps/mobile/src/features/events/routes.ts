@@ -1,6 +1,6 @@
 import type { IsoDate } from "../../common/dates";
 import type { LinkResolvers, ScreenDefinitions } from "../../common/navigation";
-import { isSupportedDate } from "../schedule";
+import { parseSupportedDate } from "../schedule";
 
 import type { DraftPreset } from "./draft";
 import { EventDetailScreen } from "./EventDetailScreen";
@@ -23,7 +23,7 @@ export const eventScreens: ScreenDefinitions = {
 
 export const eventLinks: LinkResolvers = {
   events({ id, query }, records) {
-    const date = query.date && isSupportedDate(query.date) ? query.date : undefined;
+    const date = parseSupportedDate(query.date);
     return records.event.has(id) ? { name: "EventDetail", params: { eventId: id, date } } : undefined;
   },
 };

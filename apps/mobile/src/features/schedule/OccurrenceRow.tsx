@@ -4,17 +4,18 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { IsoDate } from "../../common/dates";
-import { findMembers, getMemberTone, MemberAvatars } from "../members";
+import { findMembers, MemberAvatars } from "../members";
 import { useFormatter } from "../session";
 import { useTable } from "../sync";
 
-import { describeOccurrence } from "./describeOccurrence";
+import { describeOccurrence, formatTimeAndNames, formatTimeOnDate, getEventTone } from "./describeOccurrence";
 import type { Occurrence } from "./occurrences";
 import { strings } from "./strings";
 import { useOpenOccurrence } from "./useOpenOccurrence";
 
-const TIME_WIDTHS = { 12: 72, 24: 48 };
-const MAX_TIME_SCALE = 1.3;
+const TIME_COLUMN_WIDTH = 48;
+/** With larger text, the time and the names go under the title, which then has the full width. */
+const MAX_COLUMN_FONT_SCALE = 1.3;
 
 interface OccurrenceRowProps {
   occurrence: Occurrence;
@@ -29,54 +30,32 @@ export function OccurrenceRow({ occurrence, date, note, emphasis }: OccurrenceRo
   const { event } = occurrence;
   const openOccurrence = useOpenOccurrence();
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
   const members = useTable("member");
-  const participants = findMembers(members, event.participant_ids);
-  const barColor = useTheme().getTone(
-    emphasis === "finished" ? "neutral" : getMemberTone(participants[0]),
-  ).main;
-  const textColor = emphasis === "finished" ? "textMuted" : "text";
-  const hasStartTime = !occurrence.isAllDay && occurrence.firstDate === date;
-  const endsOnDate = !occurrence.isAllDay && occurrence.lastDate === date;
+  const hasColumns = useWindowDimensions().fontScale <= MAX_COLUMN_FONT_SCALE;
+  const isFinished = emphasis === "finished";
+  const barColor = useTheme().getTone(isFinished ? "neutral" : getEventTone(event, members)).main;
   const hasAlarm = event.reminders.some(({ kind }) => kind === "enhanced");
   const isRepeating = event.schedule.recurrence_rule !== null;
-  const accessibilityLabel = [
+  const labelParts = [
     describeOccurrence(occurrence, date, members, formatter),
     note,
-    emphasis === "finished" && strings.finished,
+    isFinished && strings.finished,
     hasAlarm && strings.hasAlarm,
     isRepeating && strings.repeats,
-  ]
-    .filter(Boolean)
-    .join(", ");
-  // A fixed width aligns the bars of a list, whatever the rows' times.
-  const timeWidth =
-    TIME_WIDTHS[formatter.region.uses24HourClock ? 24 : 12] * Math.min(fontScale, MAX_TIME_SCALE);
+  ];
 
   return (
     <Row
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={labelParts.filter(Boolean).join(", ")}
       isHighlighted={emphasis === "next"}
       leading={
         <View style={styles.leading}>
-          <View style={{ minWidth: timeWidth }}>
-            {hasStartTime ? (
-              <Text weight="bold" color={textColor} isTabular maxFontSizeMultiplier={MAX_TIME_SCALE}>
-                {formatter.formatTime(occurrence.start)}
-              </Text>
-            ) : (
-              <Text variant="caption" weight="bold" color="textMuted" maxFontSizeMultiplier={MAX_TIME_SCALE}>
-                {endsOnDate
-                  ? strings.until(formatter.formatTime(occurrence.end)).replace(" ", "\n")
-                  : strings.allDay}
-              </Text>
-            )}
-          </View>
+          {hasColumns ? <TimeColumn occurrence={occurrence} date={date} emphasis={emphasis} /> : null}
           <View style={[styles.bar, { backgroundColor: barColor }]} />
         </View>
       }
       title={event.title}
-      titleColor={textColor}
+      titleColor={isFinished ? "textMuted" : "text"}
       isTitleBold
       titleAccessory={
         <>
@@ -85,23 +64,71 @@ export function OccurrenceRow({ occurrence, date, note, emphasis }: OccurrenceRo
         </>
       }
       subtitle={
-        note || event.location ? (
-          <Text variant="bodySmall" color="textMuted" numberOfLines={2}>
-            {emphasis === "next" ? (
-              <Text variant="bodySmall" weight="bold" color="primary">
-                {note}
-              </Text>
-            ) : (
-              note
-            )}
-            {note && event.location ? " · " : null}
-            {event.location}
-          </Text>
-        ) : null
+        <>
+          {hasColumns ? null : (
+            <Text variant="bodySmall" weight="semibold" color="textMuted">
+              {formatTimeAndNames(occurrence, date, members, formatter)}
+            </Text>
+          )}
+          <NoteLine note={note} location={event.location} isEmphasized={emphasis === "next"} />
+        </>
       }
-      trailing={<MemberAvatars members={participants} />}
+      trailing={hasColumns ? <MemberAvatars members={findMembers(members, event.participant_ids)} /> : null}
       onPress={() => openOccurrence(occurrence)}
     />
+  );
+}
+
+/** "am" or "pm" goes under the time, so that the column has one width and the bars of a list align. */
+function TimeColumn({ occurrence, date, emphasis }: Omit<OccurrenceRowProps, "note">): ReactElement {
+  const text = formatTimeOnDate(occurrence, date, useFormatter());
+  const width = TIME_COLUMN_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
+  const hasStartTime = !occurrence.isAllDay && occurrence.firstDate === date;
+  const [time, dayPeriod] = text.split("\u00a0");
+  const caption = hasStartTime ? dayPeriod : text.replace("\u00a0", " ");
+  return (
+    <View style={{ width }}>
+      {hasStartTime ? (
+        <Text
+          weight="bold"
+          color={emphasis === "finished" ? "textMuted" : "text"}
+          isTabular
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+        >
+          {time}
+        </Text>
+      ) : null}
+      {caption ? (
+        <Text variant="caption" weight="bold" color="textMuted" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface NoteLineProps {
+  note: string | undefined;
+  location: string | null;
+  isEmphasized: boolean;
+}
+
+function NoteLine({ note, location, isEmphasized }: NoteLineProps): ReactElement | null {
+  if (!note && !location) {
+    return null;
+  }
+  return (
+    <Text variant="bodySmall" color="textMuted" numberOfLines={2}>
+      {isEmphasized ? (
+        <Text variant="bodySmall" weight="bold" color="primary">
+          {note}
+        </Text>
+      ) : (
+        note
+      )}
+      {note && location ? " · " : null}
+      {location}
+    </Text>
   );
 }
 

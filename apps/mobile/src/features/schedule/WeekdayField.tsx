@@ -1,4 +1,4 @@
-import { radii, sizes, spacing } from "@mantel/theme";
+import { radii, sizes } from "@mantel/theme";
 import { createStyles, Field, Text, Touchable } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -66,7 +66,7 @@ export function WeekdayField({ recurrence, startDate, onChange }: RecurrencePart
 
 const useStyles = createStyles((colors) => ({
   // The margin lets seven full touch targets fit a window that is 320 wide.
-  week: { flexDirection: "row", marginHorizontal: -spacing.md },
+  week: { flexDirection: "row", marginHorizontal: -10 },
   target: { flex: 1, alignItems: "center", justifyContent: "center", minHeight: sizes.touchTarget },
   circle: {
     width: CIRCLE_SIZE,

@@ -68,15 +68,10 @@ export function getExplicitPattern(recurrence: Recurrence, startDate: IsoDate): 
   };
 }
 
-/** Whether `text`, such as a link's parameter, is a date that exists within the supported years. */
-export function isSupportedDate(text: string): boolean {
-  return (
-    text >= MIN_DATE &&
-    text <= MAX_DATE &&
-    /^\d{4}-\d\d-\d\d$/.test(text) &&
-    !Number.isNaN(Date.parse(text)) &&
-    addDays(text, 0) === text
-  );
+/** Returns `text`, such as a link's parameter, if it is a date that exists within the supported years. */
+export function parseSupportedDate(text: string = ""): IsoDate | undefined {
+  const isParsable = /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text));
+  return isParsable && text >= MIN_DATE && text <= MAX_DATE && addDays(text, 0) === text ? text : undefined;
 }
 
 function parseUntil(value: string | undefined, start: IsoDate | LocalDateTime): IsoDate | null {
@@ -86,7 +81,7 @@ function parseUntil(value: string | undefined, start: IsoDate | LocalDateTime): 
   }
   const [, year, month, day, hour = "23", minute = "59"] = match;
   const date = `${year}-${month}-${day}`;
-  if (!isSupportedDate(date)) {
+  if (!parseSupportedDate(date)) {
     return null;
   }
   return `${hour}:${minute}` < start.slice(11) ? addDays(date, -1) : date;
