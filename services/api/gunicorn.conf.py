@@ -1,5 +1,6 @@
 """gunicorn's settings. Never preload the application: psycopg must be imported after gevent's patches."""
 
+import gc
 from typing import Any
 
 worker_class = "gevent"
@@ -13,3 +14,5 @@ control_socket_disable = True
 
 def post_worker_init(worker: Any) -> None:  # noqa: ANN401
     worker.wsgi.extensions["socket_hub"].start_listener()
+    # Otherwise every large pull triggers a garbage collection that scans all imported modules.
+    gc.freeze()

@@ -78,6 +78,8 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         "SETTINGS": settings,
         "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
         "JWT_SECRET_KEY": Key.from_secret(settings.jwt_secret_key.get_secret_value(), "HS256"),
+        # Tokens travel in a header, so they need no CSRF claim.
+        "JWT_COOKIE_CSRF_PROTECT": False,
         "MAIL_SERVER": settings.mail_server,
         "MAIL_PORT": settings.mail_port,
         "MAIL_USE_TLS": settings.mail_use_tls,

@@ -10,7 +10,9 @@ from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
+    CursorResult,
     DateTime,
+    Executable,
     MetaData,
     SQLColumnExpression,
     Text,
@@ -64,6 +66,19 @@ def begin_snapshot() -> None:
     db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
+def execute_statement(statement: Executable, **parameters: object) -> CursorResult[*tuple[Any, ...]]:
+    """Run a statement that was built once, in the current transaction and without the ORM.
+
+    Push and pull use this, because building a statement costs more than running it.
+    """
+    return db.session.connection().execute(statement, parameters)
+
+
 def match_any(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Return `column = ANY(:ids)`, which is one statement and one parameter for any number of ids."""
     return column == any_(bindparam(None, list(ids), ARRAY(Uuid)))
+
+
+def match_ids_parameter(column: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Like match_any, for a statement that is built once and is given `ids` when it runs."""
+    return column == any_(bindparam("ids", type_=ARRAY(Uuid)))

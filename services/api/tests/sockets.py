@@ -28,4 +28,4 @@ class SocketClient:
         return json.loads(packet[2:]) if packet.startswith(EVENT) else "disconnect"
 
     def close(self) -> None:
-        self.connection.shutdown()
+        self.connection.shutdown()  # type: ignore[no-untyped-call]

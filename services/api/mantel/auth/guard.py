@@ -7,7 +7,7 @@ from flask_jwt_extended import JWTManager, get_jwt, verify_jwt_in_request
 from sqlalchemy import bindparam, select
 
 from mantel.auth.models import DeviceSession
-from mantel.database import begin_snapshot, db
+from mantel.database import begin_snapshot, execute_statement
 from mantel.errors import ForbiddenError, UnauthorizedError, create_error_response
 from mantel.households.models import Member
 from mantel.openapi import View
@@ -58,9 +58,7 @@ def authorize_request() -> None:
         begin_snapshot()
 
     session_id = get_current_session_id()
-    membership = (
-        db.session.connection().execute(SELECT_SESSION_MEMBERSHIP, {"session_id": session_id}).first()
-    )
+    membership = execute_statement(SELECT_SESSION_MEMBERSHIP, session_id=session_id).first()
     if membership is None:
         raise create_session_error(session_id)
     household_id = (request.view_args or {}).get("household_id")

@@ -49,6 +49,7 @@ def create_household(user_id: UUID, request: CreateHouseholdRequest) -> Househol
     )
     groceries = List(household_id=household.id, id=uuid4(), name="Groceries")
     db.session.add_all([owner, groceries])
+    db.session.flush()
 
     write = HouseholdWrite(household.id)
     write.mark_changed("household", household.id)

@@ -5,11 +5,11 @@ from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select, update
+from sqlalchemy import Text, bindparam, cast, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from mantel.auth.guard import create_membership_error
-from mantel.database import db
+from mantel.database import db, execute_statement, match_ids_parameter
 from mantel.households.models import Household, Member
 from mantel.realtime.notifications import RECORDS_CHANGED_CHANNEL
 from mantel.sync.models import RecordVersion
@@ -17,6 +17,30 @@ from mantel.sync.record_type import Author
 
 UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MILLISECOND = timedelta(milliseconds=1)
+
+LOCK_HOUSEHOLD = (
+    select(Household.changed_at, Household.live_record_count, Household.owner_id)
+    .where(Household.id == bindparam("household_id"))
+    .with_for_update(key_share=True)
+)
+SELECT_MEMBERS = select(Member.id, Member.user_id).where(Member.household_id == bindparam("household_id"))
+SELECT_VERSIONS = select(
+    RecordVersion.record_type,
+    RecordVersion.record_id,
+    RecordVersion.deleted_at,
+    RecordVersion.is_erased,
+    RecordVersion.field_timestamps,
+).where(RecordVersion.household_id == bindparam("household_id"), match_ids_parameter(RecordVersion.record_id))
+INSERT_VERSION = insert(RecordVersion)
+UPSERT_VERSION = INSERT_VERSION.on_conflict_do_update(
+    constraint="pk_record_versions",
+    set_={column.name: column for column in INSERT_VERSION.excluded if not column.primary_key},
+)
+UPDATE_HOUSEHOLD_AND_NOTIFY = (
+    update(Household)
+    .where(Household.id == bindparam("household_id"))
+    .returning(func.pg_notify(RECORDS_CHANGED_CHANNEL, cast(Household.id, Text)))
+)
 
 RecordKey = tuple[str, UUID]
 
@@ -48,11 +72,7 @@ class HouseholdWrite:
     """
 
     def __init__(self, household_id: UUID) -> None:
-        row = db.session.execute(
-            select(Household.changed_at, Household.live_record_count, Household.owner_id)
-            .where(Household.id == household_id)
-            .with_for_update(key_share=True)
-        ).one_or_none()
+        row = execute_statement(LOCK_HOUSEHOLD, household_id=household_id).one_or_none()
         if row is None:
             raise create_membership_error(household_id)
         # Whole milliseconds, because JavaScript clients compare these timestamps.
@@ -66,9 +86,7 @@ class HouseholdWrite:
 
     def get_author(self, user_id: UUID) -> Author:
         """Check membership. A statement after the lock sees a removal that committed while waiting."""
-        rows = db.session.execute(
-            select(Member.id, Member.user_id).where(Member.household_id == self.household_id)
-        ).all()
+        rows = execute_statement(SELECT_MEMBERS, household_id=self.household_id).all()
         member_id = next((row.id for row in rows if row.user_id == user_id), None)
         if member_id is None:
             raise create_membership_error(self.household_id)
@@ -80,18 +98,7 @@ class HouseholdWrite:
         )
 
     def load_versions(self, record_ids: Iterable[UUID]) -> None:
-        rows = db.session.execute(
-            select(
-                RecordVersion.record_type,
-                RecordVersion.record_id,
-                RecordVersion.deleted_at,
-                RecordVersion.is_erased,
-                RecordVersion.field_timestamps,
-            ).where(
-                RecordVersion.household_id == self.household_id,
-                RecordVersion.record_id == any_(bindparam(None, list(record_ids), ARRAY(Uuid))),
-            )
-        )
+        rows = execute_statement(SELECT_VERSIONS, household_id=self.household_id, ids=list(record_ids)).all()
         for record_type, record_id, deleted_at, is_erased, field_timestamps in rows:
             self.versions.setdefault(
                 (record_type, record_id), Version(deleted_at, is_erased, field_timestamps)
@@ -124,12 +131,12 @@ class HouseholdWrite:
             }
             for record_type, record_id in self.changed_keys
         ]
-        db.session.execute(UPSERT_VERSION, rows)
-        db.session.execute(
-            update(Household)
-            .where(Household.id == self.household_id)
-            .values(changed_at=self.changed_at, live_record_count=self.live_record_count)
-            .returning(func.pg_notify(RECORDS_CHANGED_CHANNEL, str(self.household_id)))
+        db.session.connection().execute(UPSERT_VERSION, rows)
+        execute_statement(
+            UPDATE_HOUSEHOLD_AND_NOTIFY,
+            household_id=self.household_id,
+            changed_at=self.changed_at,
+            live_record_count=self.live_record_count,
         )
 
 
@@ -137,10 +144,3 @@ def begin_member_write(household_id: UUID, user_id: UUID) -> tuple[HouseholdWrit
     """Lock the household, then check that the user is still its member."""
     write = HouseholdWrite(household_id)
     return write, write.get_author(user_id)
-
-
-INSERT_VERSION = insert(RecordVersion)
-UPSERT_VERSION = INSERT_VERSION.on_conflict_do_update(
-    constraint="pk_record_versions",
-    set_={column.name: column for column in INSERT_VERSION.excluded if not column.primary_key},
-)

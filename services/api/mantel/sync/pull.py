@@ -4,20 +4,17 @@ import re
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 from itertools import groupby
 from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Row, Select, SQLColumnExpression, Text, Uuid, any_, bindparam, cast, select
 
-from mantel.database import db
+from mantel.database import execute_statement
 from mantel.households.models import Household
-from mantel.sync.household_write import (
-    UNIX_EPOCH,
-    convert_to_datetime,
-    convert_to_milliseconds,
-)
+from mantel.sync.household_write import UNIX_EPOCH, convert_to_datetime, convert_to_milliseconds
 from mantel.sync.models import RecordVersion
 from mantel.sync.record_type import FieldValues
 from mantel.sync.registry import RECORD_TYPES
@@ -28,11 +25,34 @@ PAGE_BYTES = 2 * 1024 * 1024
 VersionRow = Row[*tuple[Any, ...]]
 
 
+def read_as_text(column: SQLColumnExpression[Any]) -> SQLColumnExpression[str]:
+    """Read a UUID as the text that the response needs. Building UUID objects dominates a pull otherwise."""
+    return cast(column, Text)
+
+
+SELECT_HOUSEHOLD = select(Household.epoch, Household.changed_at).where(
+    Household.id == bindparam("household_id")
+)
+SELECT_VERSIONS = (
+    select(
+        RecordVersion.record_type,
+        read_as_text(RecordVersion.record_id),
+        RecordVersion.changed_at,
+        read_as_text(RecordVersion.changed_by),
+        RecordVersion.deleted_at.is_not(None),
+    )
+    .where(
+        RecordVersion.household_id == bindparam("household_id"), RecordVersion.changed_at > bindparam("since")
+    )
+    .order_by(RecordVersion.changed_at)
+    # WITH TIES keeps the records of one changed_at on one page.
+    .fetch(PAGE_RECORD_COUNT, with_ties=True)
+)
+
+
 def pull_records(household_id: UUID, cursor: str | None) -> dict[str, Any]:
     """Return one page, shaped as PullResponse. The caller's transaction must be REPEATABLE READ."""
-    household = db.session.execute(
-        select(Household.epoch, Household.changed_at).where(Household.id == household_id)
-    ).one()
+    household = execute_statement(SELECT_HOUSEHOLD, household_id=household_id).one()
     since = decode_cursor(cursor, household.epoch, household.changed_at)
     versions = load_versions(household_id, since or UNIX_EPOCH)
     records = truncate_page(build_records(household_id, versions))
@@ -59,23 +79,11 @@ def decode_cursor(cursor: str | None, epoch: UUID, newest_changed_at: datetime) 
 
 
 def load_versions(household_id: UUID, since: datetime) -> Sequence[VersionRow]:
-    # WITH TIES keeps the records of one changed_at on one page.
-    return db.session.execute(
-        select(
-            RecordVersion.record_type,
-            RecordVersion.record_id,
-            RecordVersion.changed_at,
-            RecordVersion.changed_by,
-            RecordVersion.deleted_at.is_not(None),
-        )
-        .where(RecordVersion.household_id == household_id, RecordVersion.changed_at > since)
-        .order_by(RecordVersion.changed_at)
-        .fetch(PAGE_RECORD_COUNT, with_ties=True)
-    ).all()
+    return execute_statement(SELECT_VERSIONS, household_id=household_id, since=since).all()
 
 
 def build_records(household_id: UUID, versions: Sequence[VersionRow]) -> list[dict[str, Any]]:
-    ids_by_type: dict[str, list[UUID]] = defaultdict(list)
+    ids_by_type: dict[str, list[str]] = defaultdict(list)
     for type_name, record_id, *_ in versions:
         ids_by_type[type_name].append(record_id)
     fields_by_type = {name: load_fields(household_id, name, ids) for name, ids in ids_by_type.items()}
@@ -92,16 +100,24 @@ def build_records(household_id: UUID, versions: Sequence[VersionRow]) -> list[di
     ]
 
 
-def load_fields(household_id: UUID, type_name: str, record_ids: list[UUID]) -> dict[UUID, FieldValues]:
+def load_fields(household_id: UUID, type_name: str, record_ids: list[str]) -> dict[str, FieldValues]:
+    rows = execute_statement(
+        build_fields_statement(type_name), household_id=household_id, ids=record_ids
+    ).all()
+    field_names = RECORD_TYPES[type_name].field_names
+    return {record_id: dict(zip(field_names, values, strict=True)) for record_id, *values in rows}
+
+
+@cache
+def build_fields_statement(type_name: str) -> Select[*tuple[Any, ...]]:
     record_type = RECORD_TYPES[type_name]
-    columns = record_type.table.c
-    rows = db.session.execute(
-        select(columns.id, *(columns[name] for name in record_type.field_names)).where(
-            record_type.household_column == household_id,
-            columns.id == any_(bindparam(None, record_ids, ARRAY(Uuid))),
-        )
+    columns = [record_type.table.c[name] for name in ("id", *record_type.field_names)]
+    return select(
+        *(read_as_text(column) if isinstance(column.type, Uuid) else column for column in columns)
+    ).where(
+        record_type.household_column == bindparam("household_id"),
+        record_type.table.c.id == any_(bindparam("ids", type_=ARRAY(Uuid(as_uuid=False)))),
     )
-    return {row[0]: dict(zip(record_type.field_names, row[1:], strict=True)) for row in rows}
 
 
 def truncate_page(records: list[dict[str, Any]]) -> list[dict[str, Any]]:

@@ -5,10 +5,10 @@ from uuid import UUID
 
 from psycopg.errors import ForeignKeyViolation, NotNullViolation
 from pydantic import Field, TypeAdapter, ValidationError
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, insert, select, update
+from sqlalchemy import bindparam, insert, select, update
 from sqlalchemy.exc import IntegrityError
 
-from mantel.database import db
+from mantel.database import db, execute_statement, match_ids_parameter
 from mantel.errors import ApiError, ConflictError, ForbiddenError, PayloadTooLargeError
 from mantel.sync.household_write import HouseholdWrite, RecordKey, Version, begin_member_write, count_live
 from mantel.sync.merge import MergeResult, merge_change
@@ -30,6 +30,10 @@ SPECIFIC_REJECTION_CODES = frozenset(
     }
 )
 CHANGES_ADAPTER: TypeAdapter[list[Change]] = TypeAdapter(Annotated[list[Change], Field(min_length=1)])
+SELECT_OUTCOMES = select(ProcessedMutation.id, ProcessedMutation.rejection_code).where(
+    ProcessedMutation.household_id == bindparam("household_id"), match_ids_parameter(ProcessedMutation.id)
+)
+INSERT_OUTCOME = insert(ProcessedMutation)
 
 
 def push_mutations(household_id: UUID, user_id: UUID, mutations: list[Mutation]) -> list[Rejection]:
@@ -52,7 +56,7 @@ def push_mutations(household_id: UUID, user_id: UUID, mutations: list[Mutation])
         new_rows.append({"household_id": household_id, "id": mutation.id, "rejection_code": code})
 
     if new_rows:
-        db.session.connection().execute(insert(ProcessedMutation), new_rows)
+        db.session.connection().execute(INSERT_OUTCOME, new_rows)
     write.save(changed_by=author.member_id)
     return [Rejection(mutation_id=key, code=code) for key, code in outcomes.items() if code is not None]
 
@@ -81,13 +85,8 @@ def validate_mutations(mutations: list[Mutation]) -> tuple[dict[UUID, list[Chang
 
 
 def load_outcomes(household_id: UUID, mutation_ids: list[UUID]) -> dict[UUID, str | None]:
-    rows = db.session.execute(
-        select(ProcessedMutation.id, ProcessedMutation.rejection_code).where(
-            ProcessedMutation.household_id == household_id,
-            ProcessedMutation.id == any_(bindparam(None, mutation_ids, ARRAY(Uuid))),
-        )
-    )
-    return dict(rows.all())
+    rows = execute_statement(SELECT_OUTCOMES, household_id=household_id, ids=mutation_ids)
+    return {row.id: row.rejection_code for row in rows}
 
 
 def apply_mutation(
