@@ -66,10 +66,10 @@ export function startReminderEffect(runtime: Runtime): RuntimeEffect {
 
       const scheduledUntil = Math.min(planEnd, await scheduler.applyPlan({ plan, status, now, formatter }));
       store.setState({ hasFailed: false, applied: { events: state.records.event, scheduledUntil } });
-      reporter.setReport(household, buildReport(state, status));
+      reporter.setReport(household, buildReport(state, status, scheduledUntil));
     } catch (error) {
       store.setState({ hasFailed: true, applied: null });
-      reporter.setReport(household, buildReport(state, null));
+      reporter.setReport(household, buildReport(state, null, planEnd));
       throw error;
     }
   }

@@ -63,6 +63,12 @@ describe("getMemberState", () => {
       "scheduled",
     ],
     ["notifications off", [{ ...current, can_notify: false }], "normal", "remindersOff"],
+    [
+      "a reminder past the device's limit",
+      [{ ...current, scheduled_until: "2027-03-24T00:00:00Z" }],
+      "normal",
+      "later",
+    ],
   ])("describes %s", (_, reports, kind, expected) => {
     const event = buildRecord("event", { reminders: [{ kind, offset_minutes: 30 }] });
 

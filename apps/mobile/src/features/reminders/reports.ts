@@ -40,9 +40,11 @@ export function describeCapabilities(status: ReliabilityStatus | null): Capabili
 export function buildReport(
   state: Pick<SyncState, "records" | "newestChangedAt">,
   status: ReliabilityStatus | null,
+  scheduledUntil: number,
 ): Report {
   return {
     synced_changed_at: new Date(getCoveredChangeTime(state)).toISOString(),
+    scheduled_until: new Date(scheduledUntil).toISOString(),
     ...describeCapabilities(status),
   };
 }
@@ -64,7 +66,8 @@ export function getDeviceState(
 export function getMemberState(reports: Report[], event: EventRecord, lastTriggerAt: number): DeviceState {
   const states = reports.map((report) => {
     const hasEvent = Date.parse(report.synced_changed_at) >= event.changed_at;
-    return getDeviceState({ ...report, hasEvent, scheduledUntil: Infinity }, event, lastTriggerAt);
+    const scheduledUntil = Date.parse(report.scheduled_until);
+    return getDeviceState({ ...report, hasEvent, scheduledUntil }, event, lastTriggerAt);
   });
   return DEVICE_STATES.find((state) => states.includes(state)) ?? "waiting";
 }
