@@ -1,4 +1,5 @@
 import type { LinkResolvers, ScreenDefinitions, TabDefinitions } from "../common/navigation";
+import { assistantScreens } from "../features/assistant";
 import { calendarLinks, calendarScreens, calendarTabs } from "../features/calendar";
 import { cardScreens } from "../features/cards";
 import { eventLinks, eventScreens } from "../features/events";
@@ -21,6 +22,7 @@ import { widgetScreens } from "../features/widgets";
 export const tabs: TabDefinitions = { ...homeTabs, ...calendarTabs, ...mealTabs, ...listTabs, ...moreTabs };
 
 export const screens: ScreenDefinitions = {
+  ...assistantScreens,
   ...calendarScreens,
   ...cardScreens,
   ...eventScreens,

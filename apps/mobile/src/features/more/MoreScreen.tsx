@@ -2,6 +2,7 @@ import { Inline, Row, RowGroup, Screen, Tile } from "@mantel/ui";
 import type { ReactElement } from "react";
 
 import { useAppNavigation } from "../../common/navigation";
+import { AssistantRow } from "../assistant";
 import { MemberAvatars, useCurrentMembers } from "../members";
 import { ReliabilityRow } from "../reminders";
 import { useActiveHousehold } from "../session";
@@ -35,6 +36,7 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate("Family")}
         />
         <ReliabilityRow />
+        <AssistantRow />
         <Row
           icon="settings-outline"
           title={strings.settings}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { type ScreenProps, useAppNavigation } from "../../common/navigation";
 import { StackScreen } from "../../common/StackScreen";
+import { AssistantConsentRow } from "../assistant";
 import { findCountry, formatInviteCode } from "../household";
 import { MemberAvatar } from "../members";
 import { HouseholdRemindersRow, ReliabilityRow } from "../reminders";
@@ -28,6 +29,8 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
           hasChevron
           onPress={() => navigation.navigate("MemberEditor", { memberId: member.id })}
         />
+        <HouseholdRemindersRow />
+        <AssistantConsentRow />
       </RowGroup>
       <Section title={sections.household}>
         <RowGroup>
@@ -45,7 +48,6 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
             hasChevron
             onPress={() => navigation.navigate("HouseholdEditor")}
           />
-          <HouseholdRemindersRow />
         </RowGroup>
       </Section>
       <Section title={sections.phone}>
