@@ -4,11 +4,15 @@ import type { Services } from "@mantel/mobile/src/platform/services";
 
 import * as core from "./coreFakes";
 import { createFakeAlertServices, type FakeAlertServices } from "./createFakeAlertServices";
+import { createFakeCaptureServices, type FakeCaptureServices } from "./createFakeCaptureServices";
+import { createFakeDisplay, type FakeDisplay } from "./display";
 import { FakeDatePicker } from "./FakeDatePicker";
 import { createFakeFiles, type FakeFiles } from "./files";
 
 export type FakeServices = Services &
-  FakeAlertServices & {
+  FakeAlertServices &
+  FakeCaptureServices & {
+    display: FakeDisplay;
     clock: core.FakeClock;
     lifecycle: core.FakeLifecycle;
     links: core.FakeLinks;
@@ -36,6 +40,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
   const doNothing = (): void => undefined;
   return {
     ...createFakeAlertServices({ platform, getNow: clock.getTime }),
+    ...createFakeCaptureServices(storage),
     appVersion: packageJson.version,
     connection,
     storage,
@@ -46,6 +51,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     links: core.createFakeLinks(options.initialUrl ?? null),
     sharing: core.createFakeSharing(),
     files: createFakeFiles(connection, options.createFileUri),
+    display: createFakeDisplay(),
     haptics: core.createFakeHaptics(),
     systemAppearance: { overrideScheme: doNothing, setBackgroundColor: doNothing, hideSplash: doNothing },
     viewCapture,

@@ -10,6 +10,7 @@ import type { DevEnvironment } from "../environment";
 import type { FakeServices } from "../fakes/createFakeServices";
 
 import { AlertPanel } from "./AlertPanel";
+import { CapturePanel } from "./CapturePanel";
 import { DemoSignInPanel } from "./DemoSignInPanel";
 import { MailPanel } from "./MailPanel";
 import { SharedItemsPanel } from "./SharedItemsPanel";
@@ -49,6 +50,7 @@ export function DevPanel({
               {fakes ? <NetworkPanel fakes={fakes} /> : null}
               <MailPanel onOpenLink={fakes?.links.receive} onClose={close} />
               {fakes ? <SharedItemsPanel sharing={fakes.sharing} /> : null}
+              {fakes ? <CapturePanel fakes={fakes} onClose={close} /> : null}
               {fakes ? <AlertPanel fakes={fakes} onClose={close} /> : null}
             </Screen>
           </ThemeProvider>

@@ -1,4 +1,6 @@
 import { memoizeByIdentity } from "../common/memoize";
+import { startMedicineNotifications } from "../features/inventory";
+import { startPhotoUploads } from "../features/photos";
 import { startExportCleanup } from "../features/privacy";
 import { createRuntime, type Runtime } from "../features/session";
 import type { Services } from "../platform/services";
@@ -14,7 +16,12 @@ export interface AppRuntime extends Runtime {
 /** Returns the process's one runtime, started on first use, so that only one sync engine writes storage. */
 export const getAppRuntime = memoizeByIdentity((services: Services): AppRuntime => {
   const runtime = createRuntime(services);
-  const effects = [...startAlertEffects(runtime), startExportCleanup(runtime)];
+  const effects = [
+    ...startAlertEffects(runtime),
+    startMedicineNotifications(runtime),
+    startPhotoUploads(runtime),
+    startExportCleanup(runtime),
+  ];
   const unsubscribe = services.lifecycle.subscribeToActivity((isActive) => {
     if (isActive) {
       runtime.clock.refresh();

@@ -6,7 +6,9 @@ import { randomUUID } from "expo-crypto";
 import { clock } from "./clock";
 import { createCrashReporter } from "./crashReporter";
 import { createAlertServices } from "./createAlertServices";
+import { createCaptureServices } from "./createCaptureServices";
 import { DatePicker } from "./DatePicker";
+import { display } from "./display";
 import { files } from "./files";
 import { haptics } from "./haptics";
 import { lifecycle } from "./lifecycle";
@@ -20,6 +22,7 @@ import { viewCapture } from "./viewCapture";
 export function createDeviceServices(apiUrl: string): Services {
   return {
     ...createAlertServices(),
+    ...createCaptureServices(),
     appVersion: Constants.expoConfig?.version ?? "",
     connection: createServerConnection(apiUrl),
     storage: AsyncStorage,
@@ -30,6 +33,7 @@ export function createDeviceServices(apiUrl: string): Services {
     links,
     sharing,
     files,
+    display,
     haptics,
     systemAppearance,
     viewCapture,

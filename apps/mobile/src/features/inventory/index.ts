@@ -1,1 +1,3 @@
 export * from "./routes";
+export * from "./medicineNotifications";
+export * from "./InventoryTile";

@@ -3,6 +3,9 @@ import type { ReactElement } from "react";
 
 import { useAppNavigation } from "../../common/navigation";
 import { AssistantRow } from "../assistant";
+import { CardsTile } from "../cards";
+import { ExpensesTile } from "../expenses";
+import { InventoryTile } from "../inventory";
 import { MemberAvatars, useCurrentMembers } from "../members";
 import { ReliabilityRow } from "../reminders";
 import { useActiveHousehold } from "../session";
@@ -26,6 +29,11 @@ export function MoreScreen(): ReactElement {
           summary={strings.taskSummary(ownTaskCount)}
           onPress={() => navigation.navigate("Tasks")}
         />
+        <InventoryTile />
+      </Inline>
+      <Inline gap="md" align="stretch">
+        <CardsTile />
+        <ExpensesTile />
       </Inline>
       <RowGroup>
         <Row

@@ -1,0 +1,3 @@
+export function CardsTile(): null {
+  return null;
+}

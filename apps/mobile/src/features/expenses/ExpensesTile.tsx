@@ -1,0 +1,3 @@
+export function ExpensesTile(): null {
+  return null;
+}

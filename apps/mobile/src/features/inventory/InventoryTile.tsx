@@ -1,0 +1,3 @@
+export function InventoryTile(): null {
+  return null;
+}

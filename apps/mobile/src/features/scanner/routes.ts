@@ -1,0 +1,3 @@
+import type { ScreenDefinitions } from "../../common/navigation";
+
+export const scannerScreens: ScreenDefinitions = {};

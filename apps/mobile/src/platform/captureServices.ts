@@ -1,0 +1,2 @@
+/** The camera, the gallery and the photo cache. */
+export type CaptureServices = object;

@@ -1,0 +1,5 @@
+import type { CaptureServices } from "./captureServices";
+
+export function createCaptureServices(): CaptureServices {
+  return {};
+}
