@@ -12,7 +12,7 @@ export function AlertPanel({ fakes, onClose }: { fakes: FakeServices; onClose: (
   return (
     <>
       <Section title="Widgets">
-        <WidgetPreviews source={fakes.widgets.snapshot ?? "signedOut"} now={fakes.clock.getTime()} />
+        <WidgetPreviews source={fakes.widgets.snapshot ?? "signedOut"} />
       </Section>
       <PermissionsPanel fakes={fakes} />
       <ScheduledPanel fakes={fakes} onClose={onClose} />

@@ -3,10 +3,11 @@ import { accentColors, type ColorScheme } from "@mantel/theme";
 import { buildTimeline, FAMILY_SIZES } from "../../apps/mobile/src/platform/widgets/ios/buildTimeline";
 import type { WidgetSize } from "../../apps/mobile/src/platform/widgets/layout/nodes";
 import type { WidgetName, WidgetSource } from "../../apps/mobile/src/platform/widgets/types";
+import type { WidgetTime } from "../../apps/mobile/src/platform/widgets/widgetTime";
 
 import { buildFontCss, drawAndroidTree, drawIosTree } from "./drawTrees";
 import { createAndroidEvaluator, createIosEvaluator } from "./nativeTrees";
-import { SAMPLE_NOW } from "./sampleSnapshots";
+import { createTime, SAMPLE_SOURCES } from "./sampleSnapshots";
 
 export const ANDROID_SIZES = {
   minimum: { width: 110, height: 110 },
@@ -15,6 +16,11 @@ export const ANDROID_SIZES = {
 };
 
 const evaluateAndroid = createAndroidEvaluator();
+
+/** The crowded sample uses the 12-hour clock, whose times are the widest. */
+function getSampleTime(source: WidgetSource): WidgetTime {
+  return createTime("2027-03-23T14:20", { uses24HourClock: source !== SAMPLE_SOURCES.crowded });
+}
 
 function drawCell(size: WidgetSize, html: string): string {
   return `<div class="widget" style="width:${size.width}px;height:${size.height}px">${html}</div>`;
@@ -34,7 +40,7 @@ export function drawAndroidCell(
   scheme: ColorScheme,
   fontScale = 1,
 ): string {
-  const tree = evaluateAndroid({ name, source, now: SAMPLE_NOW, size, fontScale }, scheme);
+  const tree = evaluateAndroid({ name, source, time: getSampleTime(source), size, fontScale }, scheme);
   return drawCell(size, drawAndroidTree(tree));
 }
 
@@ -65,7 +71,7 @@ export function drawIosGallery(source: WidgetSource, colorScheme: ColorScheme): 
   ];
   return drawPage(
     placements.map(([name, family]) => {
-      const props = buildTimeline(name, source, SAMPLE_NOW)[0]?.props ?? {};
+      const props = buildTimeline(name, source, getSampleTime(source))[0]?.props ?? {};
       const widgetFamily = family === "small" ? "systemSmall" : "systemMedium";
       const tree = evaluate(props, { widgetFamily, colorScheme, widgetContentMargins: {} });
       return drawCell(FAMILY_SIZES[family], drawIosTree(tree));

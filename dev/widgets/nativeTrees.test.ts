@@ -4,7 +4,7 @@ import { buildTimeline } from "../../apps/mobile/src/platform/widgets/ios/buildT
 import { WIDGET_NAMES } from "../../apps/mobile/src/platform/widgets/types";
 
 import { createAndroidEvaluator, createIosEvaluator } from "./nativeTrees";
-import { SAMPLE_NOW, SAMPLE_SOURCES } from "./sampleSnapshots";
+import { SAMPLE_TIME, SAMPLE_SOURCES } from "./sampleSnapshots";
 
 const listNodes = (node) => [node, ...[node.children ?? node.props.children ?? []].flat().flatMap(listNodes)];
 const listTexts = (tree) => listNodes(tree).flatMap((node) => node.props.text ?? []);
@@ -15,12 +15,12 @@ const evaluateIos = createIosEvaluator();
 
 function buildAndroidTree(name, { source = SAMPLE_SOURCES.planned, scheme = "light", ...overrides } = {}) {
   const size = { width: name === "EventsWidget" ? 346 : 163, height: 163 };
-  return evaluateAndroid({ name, source, now: SAMPLE_NOW, size, fontScale: 1, ...overrides }, scheme);
+  return evaluateAndroid({ name, source, time: SAMPLE_TIME, size, fontScale: 1, ...overrides }, scheme);
 }
 
 function buildIosTree(name, { source = SAMPLE_SOURCES.planned, scheme = "light", ...overrides } = {}) {
   const widgetFamily = name === "EventsWidget" ? "systemMedium" : "systemSmall";
-  const [{ props }] = buildTimeline(name, source, SAMPLE_NOW);
+  const [{ props }] = buildTimeline(name, source, SAMPLE_TIME);
   return evaluateIos(props, { widgetFamily, colorScheme: scheme, widgetContentMargins: {}, ...overrides });
 }
 

@@ -1,5 +1,7 @@
 import type { Tone } from "@mantel/theme";
 
+import { convertToInstant, type LocalDateTime } from "../../apps/mobile/src/common/dates";
+import { Formatter, type Region } from "../../apps/mobile/src/common/formatter";
 import {
   SNAPSHOT_VERSION,
   type SnapshotDay,
@@ -7,10 +9,26 @@ import {
   type WidgetSnapshot,
   type WidgetSource,
 } from "../../apps/mobile/src/platform/widgets/types";
+import type { WidgetTime } from "../../apps/mobile/src/platform/widgets/widgetTime";
 
-export const SAMPLE_NOW = new Date("2027-03-23T14:20");
+const REGION: Region = {
+  countryCode: "IE",
+  timeZone: "Europe/Berlin",
+  uses24HourClock: true,
+  firstWeekday: 1,
+};
 
-/** `start` and `end` are local date-times. */
+/** `localTime` is read in Berlin, whichever zone `region` gives the device. */
+export function createTime(localTime: LocalDateTime, region: Partial<Region> = {}): WidgetTime {
+  return {
+    now: convertToInstant(localTime, REGION.timeZone),
+    formatter: new Formatter({ ...REGION, ...region }),
+  };
+}
+
+export const SAMPLE_TIME = createTime("2027-03-23T14:20");
+
+/** `start` and `end` are local date-times in Berlin. */
 export function createTimedEvent(
   title: string,
   start: string,
@@ -18,7 +36,7 @@ export function createTimedEvent(
   participants = "",
   tone: Tone = "primary",
 ): TimedSnapshotEvent {
-  return { title, participants, tone, startAt: new Date(start).getTime(), endAt: new Date(end).getTime() };
+  return { title, participants, tone, startAt: createTime(start).now, endAt: createTime(end).now };
 }
 
 export function createDay(overrides: Partial<SnapshotDay> = {}): SnapshotDay {
@@ -30,8 +48,6 @@ export function createSnapshot(overrides: Partial<WidgetSnapshot> = {}): WidgetS
     version: SNAPSHOT_VERSION,
     days: { "2027-03-23": createDay() },
     timedEvents: [],
-    timeZone: "Europe/Berlin",
-    uses24HourClock: true,
     ...overrides,
   };
 }
@@ -50,7 +66,6 @@ const plannedSnapshot = createSnapshot({
 });
 
 const crowdedSnapshot = createSnapshot({
-  uses24HourClock: false,
   days: {
     "2027-03-23": createDay({
       allDayEvents: [{ title: "Costume day at school", participants: "Dani +2", tone: "rose" }],
@@ -71,7 +86,7 @@ const crowdedSnapshot = createSnapshot({
   ],
 });
 
-/** Every state that the widgets can show at `SAMPLE_NOW`. */
+/** Every state that the widgets can show at `SAMPLE_TIME`. */
 export const SAMPLE_SOURCES = {
   planned: plannedSnapshot,
   crowded: crowdedSnapshot,

@@ -79,6 +79,7 @@ test("Reminders in the event editor", async ({ household, openDevice }) => {
     await pressButton(page, "Add reminder");
   }
   await getText(page, /up to 5 reminders/).scrollIntoViewIfNeeded();
+  await page.evaluate(() => window.scrollTo(0, 0));
   await captureScreen(page, "reminder-fields-full");
 });
 

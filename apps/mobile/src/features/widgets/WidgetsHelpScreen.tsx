@@ -12,16 +12,16 @@ import { WidgetPreviews } from "./WidgetPreviews";
 export function WidgetsHelpScreen(): ReactElement {
   const records = useRecords();
   const now = useNow();
-  const { region } = useFormatter();
+  const { timeZone } = useFormatter().region;
   const { platform } = useServices().alarms;
-  const snapshot = useMemo(() => buildWidgetSnapshot(records, now, region), [records, now, region]);
+  const snapshot = useMemo(() => buildWidgetSnapshot(records, now, timeZone), [records, now, timeZone]);
 
   return (
     <StackScreen title={strings.title}>
       <Stack paddingHorizontal="xs">
         <Text color="textMuted">{strings.intro}</Text>
       </Stack>
-      <WidgetPreviews source={snapshot} now={now} />
+      <WidgetPreviews source={snapshot} />
       <Section title={strings.stepsTitle}>
         <Card>
           {strings.steps[platform].map((step, index) => (

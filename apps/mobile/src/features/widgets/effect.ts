@@ -17,12 +17,10 @@ export function startWidgetEffect(runtime: Runtime): RuntimeEffect {
       records.recipe,
     ],
     async apply({ engine }) {
-      const snapshot = buildWidgetSnapshot(
-        engine.store.getState().records,
-        clock.getTime(),
-        clock.getRegion(),
-      );
-      const json = JSON.stringify(snapshot);
+      const region = clock.getRegion();
+      const snapshot = buildWidgetSnapshot(engine.store.getState().records, clock.getTime(), region.timeZone);
+      // The same snapshot is drawn differently in another region or time zone.
+      const json = JSON.stringify([snapshot, region]);
       if (json === writtenJson) return;
       writtenJson = undefined;
       await widgets.writeSnapshot(snapshot);

@@ -1,6 +1,6 @@
 import { getAccentHex } from "@mantel/theme";
 
-import { buildRecord, buildRecords, buildSchedule, NOW, REGION } from "../../../test/records";
+import { buildRecord, buildRecords, buildSchedule, formatter, NOW, REGION } from "../../../test/records";
 import { buildTimeline } from "../../platform/widgets/ios/buildTimeline";
 import { buildWidgetLayout } from "../../platform/widgets/layout/buildWidgetLayout";
 import { parseSnapshot } from "../../platform/widgets/parseSnapshot";
@@ -9,7 +9,8 @@ import { getMealSlotId } from "../meals/logic";
 
 import { buildWidgetSnapshot } from "./snapshot";
 
-const buildSnapshot = (records, now = NOW) => buildWidgetSnapshot(buildRecords(records), now, REGION);
+const buildSnapshot = (records, now = NOW) =>
+  buildWidgetSnapshot(buildRecords(records), now, REGION.timeZone);
 const buildDinner = (date, free_text, recipe_id = null) =>
   buildRecord("meal_slot", { id: getMealSlotId(date, "dinner"), date, content: { recipe_id, free_text } });
 const weekly = { recurrence_rule: "FREQ=WEEKLY" };
@@ -107,7 +108,9 @@ describe("with the app closed and offline for three days", () => {
   test("Android draws the right date, events and meal from storage", () => {
     const source = parseSnapshot(JSON.stringify(snapshot));
     const labels = WIDGET_NAMES.map(
-      (name) => buildWidgetLayout(name, source, friday, { width: 163, height: 163 }).label,
+      (name) =>
+        buildWidgetLayout(name, source, { now: friday.getTime(), formatter }, { width: 163, height: 163 })
+          .label,
     );
 
     expect(labels).toEqual(expectedLabels);
@@ -116,7 +119,8 @@ describe("with the app closed and offline for three days", () => {
   test("the iOS timeline has the right date, events and meal", () => {
     const labels = WIDGET_NAMES.map(
       (name) =>
-        buildTimeline(name, snapshot, new Date(NOW)).findLast(({ date }) => date <= friday).props.small.label,
+        buildTimeline(name, snapshot, { now: NOW, formatter }).findLast(({ date }) => date <= friday).props
+          .small.label,
     );
 
     expect(labels).toEqual(expectedLabels);

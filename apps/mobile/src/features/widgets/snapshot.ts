@@ -1,7 +1,6 @@
 import type { EventRecord, Records } from "@mantel/sync";
 
 import { addDays, convertToDate, listDates } from "../../common/dates";
-import type { Region } from "../../common/formatter";
 import {
   SNAPSHOT_VERSION,
   type SnapshotDay,
@@ -35,10 +34,10 @@ function describeEvent(records: Records, event: EventRecord): SnapshotEvent {
 }
 
 /** Returns what the widgets need for today and the following 13 days. It is the same all day. */
-export function buildWidgetSnapshot(records: Records, now: number, region: Region): WidgetSnapshot {
-  const today = convertToDate(now, region.timeZone);
+export function buildWidgetSnapshot(records: Records, now: number, timeZone: string): WidgetSnapshot {
+  const today = convertToDate(now, timeZone);
   const range = { startDate: today, endDate: addDays(today, SNAPSHOT_DAY_COUNT - 1) };
-  const occurrences = listOccurrences(records, range, region.timeZone);
+  const occurrences = listOccurrences(records, range, timeZone);
   const allDayByDate = groupOccurrencesByDate(
     occurrences.filter(({ isAllDay }) => isAllDay),
     range,
@@ -57,7 +56,5 @@ export function buildWidgetSnapshot(records: Records, now: number, region: Regio
     timedEvents: occurrences
       .filter(({ isAllDay }) => !isAllDay)
       .map(({ event, start, end }) => ({ ...describeEvent(records, event), startAt: start, endAt: end })),
-    timeZone: region.timeZone,
-    uses24HourClock: region.uses24HourClock,
   };
 }

@@ -27,9 +27,6 @@ export interface WidgetSnapshot {
   days: Record<string, SnapshotDay>;
   /** In start order. Stored as instants, so that they fall on the right day after a time-zone change. */
   timedEvents: TimedSnapshotEvent[];
-  /** The zone in which `days` was built. A new zone makes a new snapshot, which iOS needs to move midnight. */
-  timeZone: string;
-  uses24HourClock: boolean;
 }
 
 export interface WidgetService {

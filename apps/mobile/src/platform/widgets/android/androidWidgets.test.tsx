@@ -1,12 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerWidgetTaskHandler, requestWidgetUpdate } from "react-native-android-widget";
 
-import { SAMPLE_NOW, SAMPLE_SOURCES } from "../../../../../../dev/widgets/sampleSnapshots";
+import { SAMPLE_TIME, SAMPLE_SOURCES } from "../../../../../../dev/widgets/sampleSnapshots";
 
 import { createAndroidWidgets } from "./androidWidgets";
 
 const mockScheduleWidgetUpdate = jest.fn();
 
+jest.mock("expo-localization", () => ({
+  getCalendars: () => [{ timeZone: "Europe/Berlin" }],
+  getLocales: () => [{ regionCode: "IE" }],
+}));
 jest.mock("../../alarms/nativeModule", () => ({
   getAndroidModule: () => ({ scheduleWidgetUpdate: mockScheduleWidgetUpdate }),
 }));
@@ -33,7 +37,7 @@ async function runHandler() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: SAMPLE_NOW });
+  jest.useFakeTimers({ now: SAMPLE_TIME.now });
   jest.clearAllMocks();
   await createAndroidWidgets().writeSnapshot(SAMPLE_SOURCES.planned);
 });

@@ -8,6 +8,7 @@ import {
 } from "react-native-android-widget";
 
 import { getAndroidModule } from "../../alarms/nativeModule";
+import { readDeviceTime } from "../deviceTime";
 import { parseSnapshot } from "../parseSnapshot";
 import { getNextChange } from "../selectDay";
 import { WIDGET_NAMES, type WidgetName, type WidgetService, type WidgetSource } from "../types";
@@ -24,14 +25,14 @@ function renderSource(source: WidgetSource, { widgetName, width, height }: Widge
   return renderAndroidWidget({
     name: widgetName as WidgetName,
     source,
-    now: new Date(),
+    time: readDeviceTime(),
     size: { width, height },
     fontScale: PixelRatio.getFontScale(),
   });
 }
 
 function scheduleNextUpdate(source: WidgetSource): Promise<void> {
-  return getAndroidModule().scheduleWidgetUpdate(getNextChange(source, new Date()).getTime());
+  return getAndroidModule().scheduleWidgetUpdate(getNextChange(source, readDeviceTime()));
 }
 
 export function createAndroidWidgets(): WidgetService {

@@ -12,6 +12,7 @@ import {
   type WidgetSize,
 } from "../layout/nodes";
 import type { WidgetName, WidgetSource } from "../types";
+import type { WidgetTime } from "../widgetTime";
 
 /** A widget cannot select OpenType features, so its serif is a copy whose default figures are lining. */
 const FONT_FAMILIES = { ...fontFamilies, serif: "AlegreyaLining_800ExtraBold" };
@@ -115,18 +116,18 @@ function renderLayout(layout: WidgetLayout, appearance: Appearance): JSX.Element
 interface AndroidWidgetInput {
   name: WidgetName;
   source: WidgetSource;
-  now: Date;
+  time: WidgetTime;
   size: WidgetSize;
   fontScale: number;
 }
 
 /** Follows the system's text size as far as the widget has room, showing fewer rows rather than clipping them. */
 export function renderAndroidWidget(input: AndroidWidgetInput): Record<ColorScheme, JSX.Element> {
-  const { name, source, now, size, fontScale } = input;
+  const { name, source, time, size, fontScale } = input;
   const maxScale = Math.min(MAX_FONT_SCALE, Math.min(size.width, size.height) / MIN_LAYOUT_SIZE);
   const scale = Math.max(1, Math.min(fontScale, maxScale));
   // A launcher can report a size of 0 for a widget that it has only just added.
-  const layout = buildWidgetLayout(name, source, now, {
+  const layout = buildWidgetLayout(name, source, time, {
     width: Math.max(MIN_LAYOUT_SIZE, size.width / scale),
     height: Math.max(MIN_LAYOUT_SIZE, size.height / scale),
   });

@@ -2,7 +2,7 @@ import {
   createDay,
   createSnapshot,
   createTimedEvent,
-  SAMPLE_NOW,
+  SAMPLE_TIME,
   SAMPLE_SOURCES,
 } from "../../../../../../dev/widgets/sampleSnapshots";
 import { formatWallClock, listDates, MINUTE_MS, parseWallClock } from "../../../common/dates";
@@ -14,7 +14,7 @@ const findLabelAt = (timeline, time) =>
   timeline.findLast(({ date }) => date <= new Date(time)).props.small.label;
 
 test("has an entry for now, for each event's end and for midnight", () => {
-  const timeline = buildTimeline("EventsWidget", SAMPLE_SOURCES.planned, SAMPLE_NOW);
+  const timeline = buildTimeline("EventsWidget", SAMPLE_SOURCES.planned, SAMPLE_TIME);
 
   expect(timeline.map(({ date }) => date.toTimeString().slice(0, 5))).toEqual([
     "14:20",
@@ -28,13 +28,13 @@ test("has an entry for now, for each event's end and for midnight", () => {
 });
 
 test("ends with the out-of-date state when the snapshot runs out", () => {
-  const timeline = buildTimeline("MealWidget", SAMPLE_SOURCES.planned, SAMPLE_NOW);
+  const timeline = buildTimeline("MealWidget", SAMPLE_SOURCES.planned, SAMPLE_TIME);
 
   expect(findLabelAt(timeline, "2027-03-24T00:00")).toContain("Open Mantel to update");
 });
 
 test("turns the date over for 60 days, and then shows no wrong date", () => {
-  const timeline = buildTimeline("DateWidget", "signedOut", SAMPLE_NOW);
+  const timeline = buildTimeline("DateWidget", "signedOut", SAMPLE_TIME);
 
   expect(findLabelAt(timeline, "2027-05-21T23:59")).toBe("Friday 21 May");
   expect(findLabelAt(timeline, "2027-05-22T00:00")).toContain("Open Mantel to update");
@@ -52,7 +52,7 @@ describe("with 30 events a day", () => {
     days: Object.fromEntries(dates.map((date) => [date, createDay()])),
     timedEvents,
   });
-  const timeline = buildTimeline("EventsWidget", snapshot, SAMPLE_NOW);
+  const timeline = buildTimeline("EventsWidget", snapshot, SAMPLE_TIME);
 
   test("bounds the entry count", () => {
     expect(timeline.length).toBeLessThanOrEqual(115);
@@ -65,7 +65,7 @@ describe("with 30 events a day", () => {
 
 test("holds no null or undefined, which a property list cannot store", () => {
   const timelines = WIDGET_NAMES.flatMap((name) =>
-    Object.values(SAMPLE_SOURCES).map((source) => buildTimeline(name, source, SAMPLE_NOW)),
+    Object.values(SAMPLE_SOURCES).map((source) => buildTimeline(name, source, SAMPLE_TIME)),
   );
 
   expect(JSON.stringify(timelines, (_, value) => value ?? null)).not.toContain("null");

@@ -1,5 +1,3 @@
-import { addDays, startOfDay } from "date-fns";
-
 import { buildWidgetLayout } from "../layout/buildWidgetLayout";
 import { buildDateLayout } from "../layout/dateLayout";
 import { buildMessageLayout, HOME_URL } from "../layout/messageLayout";
@@ -7,6 +5,7 @@ import { WIDGET_PADDING, type WidgetLayout } from "../layout/nodes";
 import { getNextChange, selectDay } from "../selectDay";
 import { strings } from "../strings";
 import type { WidgetName, WidgetSource } from "../types";
+import { getDayStart, type WidgetTime } from "../widgetTime";
 
 /** The smallest size of each family among the iPhones that the app supports. */
 export const FAMILY_SIZES = { small: { width: 148, height: 148 }, medium: { width: 321, height: 148 } };
@@ -26,16 +25,16 @@ export interface TimelineEntry {
   props: IosWidgetProps;
 }
 
-function buildProps(name: WidgetName, source: WidgetSource, date: Date): IosWidgetProps {
+function buildProps(name: WidgetName, source: WidgetSource, time: WidgetTime): IosWidgetProps {
   return {
-    small: buildWidgetLayout(name, source, date, FAMILY_SIZES.small),
-    medium: buildWidgetLayout(name, source, date, FAMILY_SIZES.medium),
+    small: buildWidgetLayout(name, source, time, FAMILY_SIZES.small),
+    medium: buildWidgetLayout(name, source, time, FAMILY_SIZES.medium),
     padding: WIDGET_PADDING,
   };
 }
 
 /** WidgetKit keeps showing the last entry, so the date widget ends with a message and never a wrong date. */
-function buildDateTimeline(now: Date): TimelineEntry[] {
+function buildDateTimeline(start: WidgetTime): TimelineEntry[] {
   const size = FAMILY_SIZES.small;
   const header = { type: "spacer" } as const;
   const expiredLayout = buildMessageLayout({
@@ -46,32 +45,33 @@ function buildDateTimeline(now: Date): TimelineEntry[] {
     size,
   });
   return Array.from({ length: DATE_DAY_COUNT + 1 }, (_, dayOffset) => {
-    const date = dayOffset === 0 ? now : startOfDay(addDays(now, dayOffset));
-    const layout = dayOffset < DATE_DAY_COUNT ? buildDateLayout(date, size) : expiredLayout;
-    return { date, props: { small: layout, padding: WIDGET_PADDING } };
+    const now = dayOffset === 0 ? start.now : getDayStart(start, dayOffset);
+    const layout = dayOffset < DATE_DAY_COUNT ? buildDateLayout({ ...start, now }, size) : expiredLayout;
+    return { date: new Date(now), props: { small: layout, padding: WIDGET_PADDING } };
   });
 }
 
-function buildSnapshotTimeline(name: WidgetName, source: WidgetSource, now: Date): TimelineEntry[] {
+function buildSnapshotTimeline(name: WidgetName, source: WidgetSource, start: WidgetTime): TimelineEntry[] {
   const entries: TimelineEntry[] = [];
   let previousJson = "";
-  let date = now;
+  let time = start;
   for (;;) {
-    const props = buildProps(name, source, date);
+    const props = buildProps(name, source, time);
     const json = JSON.stringify(props);
-    if (json !== previousJson) entries.push({ date, props });
+    if (json !== previousJson) entries.push({ date: new Date(time.now), props });
     previousJson = json;
     // The signed-out and out-of-date states last until the next snapshot.
-    if (typeof selectDay(source, date) === "string") return entries;
-    date =
-      entries.length < MAX_INTRADAY_ENTRY_COUNT ? getNextChange(source, date) : startOfDay(addDays(date, 1));
+    if (typeof selectDay(source, time) === "string") return entries;
+    const now =
+      entries.length < MAX_INTRADAY_ENTRY_COUNT ? getNextChange(source, time) : getDayStart(time, 1);
+    time = { ...time, now };
   }
 }
 
-/** Returns an entry for `now`, and one for each later instant at which the widget's content changes. */
-export function buildTimeline(name: WidgetName, source: WidgetSource, now: Date): TimelineEntry[] {
-  if (name === "DateWidget") return buildDateTimeline(now);
+/** Returns an entry for `start`, and one for each later instant at which the widget's content changes. */
+export function buildTimeline(name: WidgetName, source: WidgetSource, start: WidgetTime): TimelineEntry[] {
+  if (name === "DateWidget") return buildDateTimeline(start);
   // The end of an event changes nothing in the meal widget.
   const isEventFree = name === "MealWidget" && typeof source !== "string";
-  return buildSnapshotTimeline(name, isEventFree ? { ...source, timedEvents: [] } : source, now);
+  return buildSnapshotTimeline(name, isEventFree ? { ...source, timedEvents: [] } : source, start);
 }

@@ -1,5 +1,6 @@
 import { createWidget } from "expo-widgets";
 
+import { readDeviceTime } from "../deviceTime";
 import { WIDGET_NAMES, type WidgetService } from "../types";
 
 import { buildTimeline } from "./buildTimeline";
@@ -8,9 +9,10 @@ import { renderIosWidget } from "./renderIosWidget";
 export function createIosWidgets(): WidgetService {
   return {
     async writeSnapshot(snapshot) {
+      const time = readDeviceTime();
       for (const name of WIDGET_NAMES) {
         createWidget(name, renderIosWidget).updateTimeline(
-          buildTimeline(name, snapshot ?? "signedOut", new Date()),
+          buildTimeline(name, snapshot ?? "signedOut", time),
         );
       }
     },

@@ -1,4 +1,5 @@
 import type { WidgetName, WidgetSource } from "../types";
+import type { WidgetTime } from "../widgetTime";
 
 import { buildDateLayout } from "./dateLayout";
 import { buildEventsLayout } from "./eventsLayout";
@@ -8,15 +9,15 @@ import type { WidgetLayout, WidgetSize } from "./nodes";
 export function buildWidgetLayout(
   name: WidgetName,
   source: WidgetSource,
-  now: Date,
+  time: WidgetTime,
   size: WidgetSize,
 ): WidgetLayout {
   switch (name) {
     case "DateWidget":
-      return buildDateLayout(now, size);
+      return buildDateLayout(time, size);
     case "EventsWidget":
-      return buildEventsLayout(source, now, size);
+      return buildEventsLayout(source, time, size);
     case "MealWidget":
-      return buildMealLayout(source, now, size);
+      return buildMealLayout(source, time, size);
   }
 }

@@ -1,5 +1,6 @@
 import { textSizes } from "@mantel/theme";
-import { format } from "date-fns";
+
+import { getLocalDate, type WidgetTime } from "../widgetTime";
 
 import {
   createText,
@@ -16,23 +17,28 @@ const MAX_DAY_NUMBER_SIZE = 64;
 const MIN_WIDTH_FOR_FULL_WEEKDAY = 124;
 
 /** Needs no snapshot, so the date is right while signed out too. */
-export function buildDateLayout(now: Date, size: WidgetSize): WidgetLayout {
+export function buildDateLayout(time: WidgetTime, size: WidgetSize): WidgetLayout {
+  const { formatter } = time;
+  const date = getLocalDate(time);
   const availableHeight = getContentHeight(size) - HEADER_HEIGHT - textSizes.bodySmall.lineHeight - 1;
   const dayNumberSize = Math.min(MAX_DAY_NUMBER_SIZE, Math.floor(availableHeight / LINE_HEIGHT_RATIO));
-  const weekday = createText(format(now, size.width >= MIN_WIDTH_FOR_FULL_WEEKDAY ? "EEEE" : "EEE"), {
-    font: "bold",
-    size: textSizes.body.fontSize,
-    color: getRoleColor("primary"),
-  });
+  const weekday = createText(
+    formatter.formatDate(date, size.width >= MIN_WIDTH_FOR_FULL_WEEKDAY ? "weekday" : "shortWeekday"),
+    {
+      font: "bold",
+      size: textSizes.body.fontSize,
+      color: getRoleColor("primary"),
+    },
+  );
   return {
     background: getRoleColor("surface"),
     url: CALENDAR_URL,
-    label: format(now, "EEEE d MMMM"),
+    label: formatter.formatDate(date, "full"),
     children: [
       { type: "row", height: HEADER_HEIGHT, gap: 0, children: [weekday] },
       { type: "spacer" },
-      createText(format(now, "d"), { font: "serif", size: dayNumberSize }),
-      createText(format(now, "MMMM"), { color: getRoleColor("textMuted") }),
+      createText(String(Number(date.slice(8))), { font: "serif", size: dayNumberSize }),
+      createText(formatter.formatDate(date, "month"), { color: getRoleColor("textMuted") }),
     ],
   };
 }

@@ -1,9 +1,9 @@
 import { spacing, textSizes } from "@mantel/theme";
-import { format, startOfDay } from "date-fns";
 
 import { selectDay, type WidgetDay } from "../selectDay";
 import { strings } from "../strings";
 import type { SnapshotEvent, WidgetSource } from "../types";
+import { getDayStart, type WidgetTime } from "../widgetTime";
 
 import { CALENDAR_URL } from "./dateLayout";
 import { buildMessageLayout, HOME_URL } from "./messageLayout";
@@ -26,14 +26,13 @@ interface EventRow extends SnapshotEvent {
   time: string;
 }
 
-function listEventRows(day: WidgetDay, now: Date): EventRow[] {
-  const dayStart = startOfDay(now).getTime();
-  const timePattern = day.uses24HourClock ? "HH:mm" : "h:mmaaa";
+function listEventRows(day: WidgetDay, time: WidgetTime): EventRow[] {
+  const dayStart = getDayStart(time, 0);
   return [
     ...day.allDayEvents.map((event) => ({ ...event, time: strings.allDay })),
     ...day.remainingEvents.map((event) => ({
       ...event,
-      time: event.startAt < dayStart ? strings.ongoing : format(event.startAt, timePattern),
+      time: event.startAt < dayStart ? strings.ongoing : time.formatter.formatTime(event.startAt),
     })),
   ];
 }
@@ -58,8 +57,8 @@ function buildHeader(hiddenCount: number, isWide: boolean): WidgetNode {
 function buildEventRow(row: EventRow, height: number, isWide: boolean, uses24HourClock: boolean): WidgetNode {
   const size = isWide ? textSizes.bodySmall.fontSize : textSizes.caption.fontSize;
   const color = getRoleColor("textMuted");
-  // The widest labels are "All day" and "10:30am".
-  const timeWidth = Math.ceil(size * (uses24HourClock ? 3.4 : 4.2));
+  // The widest labels are "All day" and "10:30 am".
+  const timeWidth = Math.ceil(size * (uses24HourClock ? 3.4 : 4.5));
   const children: WidgetNode[] = [
     { type: "bar", width: 4, height: 18, color: getToneColor(row.tone) },
     createText(row.time, { font: "bold", size, color, width: timeWidth }),
@@ -71,13 +70,13 @@ function buildEventRow(row: EventRow, height: number, isWide: boolean, uses24Hou
   return { type: "row", height, gap: isWide ? spacing.sm : spacing.xs, children };
 }
 
-export function buildEventsLayout(source: WidgetSource, now: Date, size: WidgetSize): WidgetLayout {
+export function buildEventsLayout(source: WidgetSource, time: WidgetTime, size: WidgetSize): WidgetLayout {
   const isWide = size.width >= MIN_WIDE_WIDTH;
   const frame = { header: buildHeader(0, isWide), heading: strings.today, size };
-  const day = selectDay(source, now);
+  const day = selectDay(source, time);
   if (typeof day === "string") return buildMessageLayout({ ...frame, message: strings[day], url: HOME_URL });
 
-  const rows = listEventRows(day, now);
+  const rows = listEventRows(day, time);
   if (rows.length === 0) {
     const message = day.hasFinishedEvents ? strings.noMoreEvents : strings.noEvents;
     return buildMessageLayout({ ...frame, message, url: CALENDAR_URL });
@@ -98,7 +97,9 @@ export function buildEventsLayout(source: WidgetSource, now: Date, size: WidgetS
     ].join(". "),
     children: [
       buildHeader(hiddenCount, isWide),
-      ...visibleRows.map((row) => buildEventRow(row, rowHeight, isWide, day.uses24HourClock)),
+      ...visibleRows.map((row) =>
+        buildEventRow(row, rowHeight, isWide, time.formatter.region.uses24HourClock),
+      ),
       { type: "spacer" },
     ],
   };

@@ -3,6 +3,7 @@ import { colors, spacing, textSizes } from "@mantel/theme";
 import { selectDay, type WidgetDay } from "../selectDay";
 import { strings } from "../strings";
 import type { WidgetSource } from "../types";
+import type { WidgetTime } from "../widgetTime";
 
 import { buildMessageLayout, HOME_URL } from "./messageLayout";
 import {
@@ -70,9 +71,9 @@ function buildOneMealLayout(heading: string, name: string, size: WidgetSize): Wi
   };
 }
 
-export function buildMealLayout(source: WidgetSource, now: Date, size: WidgetSize): WidgetLayout {
+export function buildMealLayout(source: WidgetSource, time: WidgetTime, size: WidgetSize): WidgetLayout {
   const frame = { header: buildHeader(strings.meals), heading: strings.meals, size };
-  const day = selectDay(source, now);
+  const day = selectDay(source, time);
   if (typeof day === "string") return buildMessageLayout({ ...frame, message: strings[day], url: HOME_URL });
 
   if (size.width >= MIN_WIDTH_FOR_BOTH && (day.lunch || day.dinner)) return buildBothMealsLayout(day, size);
