@@ -23,6 +23,7 @@ export * from "./forms/AccentPicker";
 export * from "./forms/Checkbox";
 export * from "./forms/Field";
 export * from "./forms/Input";
+export * from "./forms/presets";
 export * from "./forms/Stepper";
 export * from "./forms/SwitchRow";
 export * from "./layout/ErrorBoundary";

@@ -10,7 +10,7 @@ import {
   Row,
   RowGroup,
   Section,
-  TextField,
+  TitleField,
 } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -83,13 +83,9 @@ function EventEditor({ original, preset = {} }: EventEditorProps): ReactElement 
       onSave={() => save({ isInviting: false })}
       isRecordDeleted={original && !current}
     >
-      <TextField
+      <TitleField
         label={editor.title}
-        isLabelHidden
-        variant="heading"
-        placeholder={editor.title}
         autoFocus={!original}
-        returnKeyType="done"
         value={draft.title}
         onChangeText={(title) => update({ title })}
         error={errors.title}

@@ -1,4 +1,4 @@
-import { Icon, Row, RowGroup, Sheet, Text, TextField } from "@mantel/ui";
+import { Icon, Row, RowGroup, Sheet, Text, SearchField } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
 
 import { useFormatter } from "../session";
@@ -58,17 +58,7 @@ function TimeZoneSearch({ value, onChange }: TimeZoneProps): ReactElement {
         }));
   return (
     <>
-      <TextField
-        label={search}
-        placeholder={search}
-        isLabelHidden
-        isPill
-        autoCorrect={false}
-        returnKeyType="search"
-        leading={<Icon name="search" size={20} />}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SearchField label={search} value={query} onChangeText={setQuery} />
       {choices.length > 0 ? (
         <RowGroup>
           {choices.map(({ name, title, subtitle }) => (

@@ -1,4 +1,4 @@
-import { Icon, Row, RowGroup, SelectField, Sheet, Text, TextField } from "@mantel/ui";
+import { Row, RowGroup, SelectField, Sheet, Text, SearchField } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
 
 import { findCountry, searchCountries } from "./countries";
@@ -44,16 +44,7 @@ function CountrySearch({ onSelect }: { onSelect: (code: string) => void }): Reac
   const { search, noMatch, more } = strings.country;
   return (
     <>
-      <TextField
-        label={search}
-        placeholder={search}
-        isLabelHidden
-        isPill
-        autoCorrect={false}
-        leading={<Icon name="search" size={20} />}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SearchField label={search} value={query} onChangeText={setQuery} />
       {countries.length > 0 ? (
         <RowGroup>
           {countries.slice(0, MAX_ROW_COUNT).map(({ code, name, currency }) => (

@@ -1,4 +1,4 @@
-import { EmptyState, Icon, IconButton, Inline, Row, Screen, SectionList, Stack, TextField } from "@mantel/ui";
+import { EmptyState, IconButton, Inline, Row, Screen, SectionList, Stack, SearchField } from "@mantel/ui";
 import { type ReactElement, useDeferredValue, useEffect, useMemo, useState } from "react";
 
 import { BackButton } from "../../common/StackScreen";
@@ -62,17 +62,10 @@ export function SearchScreen(): ReactElement {
         <Inline gap="sm">
           <BackButton />
           <Stack isFlexible>
-            <TextField
+            <SearchField
               label={strings.label}
-              placeholder={strings.label}
-              isLabelHidden
-              isPill
               autoFocus
-              autoCorrect={false}
-              autoCapitalize="none"
-              returnKeyType="search"
               maxLength={MAX_QUERY_LENGTH}
-              leading={<Icon name="search" size={20} color="text" />}
               trailing={
                 query ? (
                   <IconButton

@@ -1,6 +1,6 @@
 import { limits } from "@mantel/api";
 import { createRecord, restoreRecord, type TaskRecord, updateRecord } from "@mantel/sync";
-import { Chip, ChipGroup, Row, RowGroup, Section, SwitchRow, TextField } from "@mantel/ui";
+import { Chip, ChipGroup, Row, RowGroup, Section, SwitchRow, TitleField } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
 
 import { addDays, type IsoDate } from "../../common/dates";
@@ -80,13 +80,10 @@ function TaskEditor({ original }: { original: TaskRecord | undefined }): ReactEl
       onSave={saveTask}
       isRecordDeleted={original && !current}
     >
-      <TextField
+      <TitleField
         label={editor.title}
-        isLabelHidden
-        variant="heading"
         placeholder={editor.titlePlaceholder}
         autoFocus={!original}
-        returnKeyType="done"
         value={draft.title}
         onChangeText={(title) => update({ title })}
         error={errors.title}
