@@ -90,7 +90,11 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
-            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 10},
+            # The timeout frees a household's lock when the host that holds it has vanished.
+            "connect_args": {
+                "options": "-c timezone=UTC -c idle_in_transaction_session_timeout=2min",
+                "connect_timeout": 10,
+            },
             # Without this, a database error quotes users' values in the log.
             "hide_parameters": True,
             # pydantic's encoder handles the UUID and date values inside jsonb fields.

@@ -157,6 +157,13 @@ def test_link_that_could_not_work_is_refused(owner, event_id, schedule, code):
     assert get_error(owner.post(f"events/{event_id}/invites")) == (409, code)
 
 
+def test_event_has_at_most_50_links(owner, event_id):
+    for _ in range(50):
+        create_invite(owner, event_id)
+
+    assert get_error(owner.post(f"events/{event_id}/invites")) == (409, "too_many_invites")
+
+
 def test_link_needs_a_pushed_event(owner):
     assert get_error(owner.post(f"events/{create_id()}/invites")) == (404, "event_not_found")
 

@@ -98,3 +98,12 @@ def test_image_over_50_megapixels_is_too_large(owner):
 
 def test_photo_that_was_not_uploaded_is_not_found(owner):
     assert get_error(owner.get(f"photos/{create_id()}")) == (404, "photo_not_found")
+
+
+def test_household_at_its_photo_limit_is_refused(owner, run_sql):
+    run_sql(
+        "INSERT INTO photos (household_id, id) "
+        "SELECT id, gen_random_uuid() FROM households, generate_series(1, 5000)"
+    )
+
+    assert get_error(owner.put(f"photos/{create_id()}", data=encode_image())) == (409, "too_many_photos")

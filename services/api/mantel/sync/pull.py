@@ -10,7 +10,19 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, Row, Select, SQLColumnExpression, Text, Uuid, any_, bindparam, cast, select
+from sqlalchemy import (
+    ARRAY,
+    Cast,
+    Row,
+    Select,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    select,
+)
 
 from mantel.database import execute_statement
 from mantel.households.models import Household
@@ -25,7 +37,7 @@ PAGE_BYTES = 2 * 1024 * 1024
 VersionRow = Row[*tuple[Any, ...]]
 
 
-def read_as_text(column: SQLColumnExpression[Any]) -> SQLColumnExpression[str]:
+def read_as_text(column: SQLColumnExpression[Any]) -> Cast[str]:
     """Read a UUID as the text that the response needs. Building UUID objects dominates a pull otherwise."""
     return cast(column, Text)
 
@@ -36,7 +48,7 @@ SELECT_HOUSEHOLD = select(Household.epoch, Household.changed_at).where(
 SELECT_VERSIONS = (
     select(
         RecordVersion.record_type,
-        read_as_text(RecordVersion.record_id),
+        read_as_text(RecordVersion.record_id).label("record_id"),
         RecordVersion.changed_at,
         read_as_text(RecordVersion.changed_by),
         RecordVersion.deleted_at.is_not(None),
@@ -79,7 +91,9 @@ def decode_cursor(cursor: str | None, epoch: UUID, newest_changed_at: datetime) 
 
 
 def load_versions(household_id: UUID, since: datetime) -> Sequence[VersionRow]:
-    return execute_statement(SELECT_VERSIONS, household_id=household_id, since=since).all()
+    versions = execute_statement(SELECT_VERSIONS, household_id=household_id, since=since).all()
+    # WITH TIES allows no second sort key, and the order of ties would depend on the query plan.
+    return sorted(versions, key=lambda version: (version.changed_at, version.record_id))
 
 
 def build_records(household_id: UUID, versions: Sequence[VersionRow]) -> list[dict[str, Any]]:
