@@ -1,1 +1,3 @@
+export * from "./logic";
+export * from "./OpenListRow";
 export * from "./routes";

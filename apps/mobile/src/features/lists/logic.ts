@@ -1,0 +1,4 @@
+export * from "./amounts";
+export * from "./listChanges";
+export * from "./listRows";
+export * from "./parseLine";
