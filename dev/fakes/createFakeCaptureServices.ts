@@ -1,8 +1,19 @@
 import type { CaptureServices } from "@mantel/mobile/src/platform/captureServices";
 import type { KeyValueStorage } from "@mantel/sync";
 
-export type FakeCaptureServices = CaptureServices;
+import { createFakeCamera, type FakeCamera } from "./capture/camera";
+import { createFakePhotoFiles } from "./capture/photoFiles";
+import { createFakePhotoPicker, type FakePhotoPicker } from "./capture/photoPicker";
 
-export function createFakeCaptureServices(_storage: KeyValueStorage): FakeCaptureServices {
-  return {};
+export interface FakeCaptureServices extends CaptureServices {
+  camera: FakeCamera;
+  photoPicker: FakePhotoPicker;
+}
+
+export function createFakeCaptureServices(storage: KeyValueStorage): FakeCaptureServices {
+  return {
+    camera: createFakeCamera(),
+    photoPicker: createFakePhotoPicker(),
+    photoFiles: createFakePhotoFiles(storage),
+  };
 }

@@ -1,5 +1,8 @@
+import { camera } from "./camera";
 import type { CaptureServices } from "./captureServices";
+import { photoFiles } from "./photoFiles";
+import { photoPicker } from "./photoPicker";
 
 export function createCaptureServices(): CaptureServices {
-  return {};
+  return { camera, photoPicker, photoFiles };
 }

@@ -1,1 +1,3 @@
+export * from "./Photo";
+export * from "./PhotoField";
 export * from "./photoUploads";

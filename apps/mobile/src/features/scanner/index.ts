@@ -1,1 +1,3 @@
+export * from "./logic";
 export * from "./routes";
+export * from "./Scanner";
