@@ -3,7 +3,7 @@ import { RuntimeContext } from "@mantel/mobile/src/features/session";
 import { colors, radii, spacing } from "@mantel/theme";
 import { Icon, IconButton, RowGroup, Screen, Section, SwitchRow, ThemeProvider, Touchable } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
-import { Modal, StyleSheet, useColorScheme } from "react-native";
+import { Modal, ScrollView, StyleSheet, useColorScheme } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import type { DevEnvironment } from "../environment";
@@ -43,15 +43,18 @@ export function DevPanel({
         <RuntimeContext value={getAppRuntime(services)}>
           <ThemeProvider scheme={scheme}>
             <Screen
+              isScrollable={false}
               title="Developer"
               actions={<IconButton icon="close" label="Close panel" onPress={close} />}
             >
-              <DemoSignInPanel onClose={close} />
-              {fakes ? <NetworkPanel fakes={fakes} /> : null}
-              <MailPanel onOpenLink={fakes?.links.receive} onClose={close} />
-              {fakes ? <SharedItemsPanel sharing={fakes.sharing} /> : null}
-              {fakes ? <CapturePanel fakes={fakes} onClose={close} /> : null}
-              {fakes ? <AlertPanel fakes={fakes} onClose={close} /> : null}
+              <ScrollView contentContainerStyle={styles.content}>
+                <DemoSignInPanel onClose={close} />
+                {fakes ? <NetworkPanel fakes={fakes} /> : null}
+                <MailPanel onOpenLink={fakes?.links.receive} onClose={close} />
+                {fakes ? <SharedItemsPanel sharing={fakes.sharing} /> : null}
+                {fakes ? <CapturePanel fakes={fakes} onClose={close} /> : null}
+                {fakes ? <AlertPanel fakes={fakes} onClose={close} /> : null}
+              </ScrollView>
             </Screen>
           </ThemeProvider>
         </RuntimeContext>
@@ -80,6 +83,7 @@ function NetworkPanel({ fakes: { lifecycle } }: { fakes: FakeServices }): ReactE
 }
 
 const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: 2 * spacing.xxl },
   handle: {
     position: "absolute",
     top: "45%",

@@ -44,7 +44,11 @@ export function Screen({
     <View
       style={[
         styles.screen,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        {
+          paddingTop: Math.max(insets.top, spacing.sm),
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
       ]}
     >
       {hasHeader || toolbar ? (

@@ -9,10 +9,7 @@ export const strings = {
   search: "Search everything",
   cards: "Cards",
   add: { label: "Add", event: "Event", task: "Task", listItem: "List item", expense: "Expense" },
-  startsIn: (minutes: number) =>
-    minutes < 60
-      ? `In ${minutes} min`
-      : `In ${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ""}`,
+  startsIn: (minutes: number) => (minutes <= 90 ? `In ${minutes} min` : `In ${Math.round(minutes / 60)} h`),
   inProgress: "Now",
   showFinished: (count: number) => `Show ${count} finished`,
   finished: "Finished",
