@@ -5,8 +5,10 @@ import { WIDGET_NAMES } from "../apps/mobile/src/platform/widgets/types";
 import { ANDROID_SIZES, drawAndroidCell, drawPage } from "../dev/widgets/gallery";
 import { SAMPLE_SOURCES } from "../dev/widgets/sampleSnapshots";
 
+import { findChromium } from "./findChromium";
+
 async function generatePreviews(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? "/usr/bin/chromium" });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ deviceScaleFactor: 3 });
   for (const name of WIDGET_NAMES) {
     const size = name === "EventsWidget" ? ANDROID_SIZES.medium : ANDROID_SIZES.small;

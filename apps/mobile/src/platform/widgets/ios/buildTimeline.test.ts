@@ -55,7 +55,7 @@ describe("with 30 events a day", () => {
   const timeline = buildTimeline("EventsWidget", snapshot, SAMPLE_TIME);
 
   test("bounds the entry count", () => {
-    expect(timeline.length).toBeLessThanOrEqual(115);
+    expect(timeline.length).toBeLessThanOrEqual(55);
   });
 
   test("still turns over on the last day", () => {

@@ -11,7 +11,7 @@ import { getDayStart, type WidgetTime } from "../widgetTime";
 export const FAMILY_SIZES = { small: { width: 148, height: 148 }, medium: { width: 321, height: 148 } };
 const DATE_DAY_COUNT = 60;
 /** WidgetKit renders every entry at once within 30 MB. Past this count, only midnights get an entry. */
-const MAX_INTRADAY_ENTRY_COUNT = 100;
+const MAX_INTRADAY_ENTRY_COUNT = 40;
 
 export interface IosWidgetProps {
   small: WidgetLayout;
