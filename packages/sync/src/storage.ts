@@ -20,6 +20,7 @@ export const MAX_VALUE_LENGTH = 80_000;
 export class StorageError extends Error {}
 
 const ROOT_PREFIX = `v${STORAGE_FORMAT_VERSION}/`;
+const UNSENT_SECTIONS = ["outbox", "uploads"];
 
 /** Returns the prefix of all keys that hold data of one user in one household. */
 export function getScopePrefix({ userId, householdId }: SyncScope): string {
@@ -28,7 +29,7 @@ export function getScopePrefix({ userId, householdId }: SyncScope): string {
 
 /**
  * Removes all household data except that of the signed-in user's current household. Other users'
- * outboxes stay, to be sent when they sign in again.
+ * unsent mutations and photos stay, to be sent when they sign in again.
  */
 export async function pruneStorage(
   storage: KeyValueStorage,
@@ -36,7 +37,9 @@ export async function pruneStorage(
 ): Promise<void> {
   const obsoleteKeys = (await listKeys(storage, ROOT_PREFIX)).filter((key) => {
     const [, userId, householdId, section] = key.split("/");
-    return userId === current.userId ? householdId !== current.householdId : section !== "outbox";
+    return userId === current.userId
+      ? householdId !== current.householdId
+      : !UNSENT_SECTIONS.includes(section ?? "");
   });
   // Checkpoints go first, so that an interrupted call leaves no partial replica that looks complete.
   await storage.multiRemove(obsoleteKeys.filter((key) => key.endsWith("/checkpoint")));

@@ -12,7 +12,6 @@ import { mealLinks, mealScreens, mealTabs } from "../features/meals";
 import { moreTabs } from "../features/more";
 import { privacyScreens } from "../features/privacy";
 import { reminderScreens } from "../features/reminders";
-import { scannerScreens } from "../features/scanner";
 import { searchScreens } from "../features/search";
 import { settingsScreens } from "../features/settings";
 import { syncScreens } from "../features/sync";
@@ -34,7 +33,6 @@ export const screens: ScreenDefinitions = {
   ...mealScreens,
   ...privacyScreens,
   ...reminderScreens,
-  ...scannerScreens,
   ...searchScreens,
   ...settingsScreens,
   ...syncScreens,

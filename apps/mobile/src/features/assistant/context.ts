@@ -9,6 +9,7 @@ import {
   listDates,
 } from "../../common/dates";
 import { compareNames } from "../../common/text";
+import { getListRows, listShoppingLists } from "../lists/logic";
 import { listMeals } from "../meals/logic";
 import { listOccurrences } from "../schedule/logic";
 
@@ -23,12 +24,7 @@ interface Source {
 
 /** The list that the assistant reads and adds to. */
 export function findMainList(records: Records): ListRecord | undefined {
-  return [...records.list.values()]
-    .filter((list) => list.kind === "shopping")
-    .sort(
-      (first, second) =>
-        Number(second.pinned) - Number(first.pinned) || compareNames(first.name, second.name),
-    )[0];
+  return listShoppingLists(records)[0];
 }
 
 // No section has members' names, notes or locations: none of the assistant's tasks needs them.
@@ -51,10 +47,7 @@ const SECTIONS = {
   shoppingList: {
     heading: "Shopping list:",
     listLines({ records }: Source) {
-      const listId = findMainList(records)?.id;
-      const items = [...records.list_item.values()].filter(
-        (item) => item.list_id === listId && !item.checked,
-      );
+      const items = getListRows(records.list_item, findMainList(records)?.id ?? "").open;
       return items.map(({ name, quantity }) => `- ${name}${quantity ? ` (${quantity})` : ""}`);
     },
   },

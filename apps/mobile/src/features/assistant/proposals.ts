@@ -3,6 +3,7 @@ import { createRecord, deleteRecord, type Records } from "@mantel/sync";
 
 import { addDays, formatWallClock, HOUR_MS, parseWallClock } from "../../common/dates";
 import { foldText } from "../../common/text";
+import { createShoppingList, planAddition } from "../lists/logic";
 import { setMeal } from "../meals/logic";
 
 import { findMainList } from "./context";
@@ -32,23 +33,8 @@ function buildSchedule({ date, start_time, end_time }: Schemas["EventProposal"],
 function buildListChanges(items: Schemas["ListItemProposal"][], context: ProposalContext): Change[] {
   const existingList = findMainList(context.records);
   const listId = existingList?.id ?? context.createId();
-  const newList = createRecord("list", listId, {
-    name: strings.review.newListName,
-    kind: "shopping",
-    body: null,
-    pinned: false,
-  });
-  const itemChanges = items.map(({ name, quantity }, index) =>
-    createRecord("list_item", context.createId(), {
-      list_id: listId,
-      name,
-      quantity,
-      barcode: null,
-      checked: false,
-      added_by: context.memberId,
-      position: context.now + index,
-    }),
-  );
+  const newList = createShoppingList(listId, strings.review.newListName);
+  const itemChanges = planAddition(listId, items, context).changes;
   return existingList || items.length === 0 ? itemChanges : [newList, ...itemChanges];
 }
 

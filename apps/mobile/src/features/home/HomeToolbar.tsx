@@ -3,14 +3,31 @@ import { createStyles, Icon, IconButton, Inline, Text, Touchable, useOverlays } 
 import type { ReactElement } from "react";
 
 import { useAppNavigation } from "../../common/navigation";
+import { listShoppingLists } from "../lists";
+import { useRecords } from "../sync";
 
 import { strings } from "./strings";
 
 export function HomeToolbar(): ReactElement {
   const navigation = useAppNavigation();
   const { showMenu } = useOverlays();
+  const records = useRecords();
   const styles = useStyles();
   const { add } = strings;
+
+  function chooseList(): void {
+    const items = listShoppingLists(records).map(({ id, name }) => ({
+      label: name,
+      onPress: () => navigation.navigate("ShoppingList", { listId: id, isAdding: true }),
+    }));
+    if (items.length > 1) {
+      showMenu({ title: add.whichList, items });
+    } else if (items[0]) {
+      items[0].onPress();
+    } else {
+      navigation.navigate("Tabs", { screen: "Lists" });
+    }
+  }
 
   function showAddMenu(): void {
     showMenu({
@@ -21,6 +38,12 @@ export function HomeToolbar(): ReactElement {
           label: add.task,
           icon: "checkmark-done-outline",
           onPress: () => navigation.navigate("TaskEditor", {}),
+        },
+        { label: add.listItem, icon: "cart-outline", onPress: chooseList },
+        {
+          label: add.expense,
+          icon: "wallet-outline",
+          onPress: () => navigation.navigate("ExpenseEditor", {}),
         },
       ],
     });

@@ -2,6 +2,7 @@ import { Row, RowGroup, Section } from "@mantel/ui";
 import type { ReactElement } from "react";
 
 import { useAppNavigation } from "../../common/navigation";
+import { OpenListRow } from "../lists";
 import { CompactTaskRow } from "../tasks";
 
 import { countRemaining, type HomeData } from "./homeData";
@@ -28,6 +29,9 @@ export function RemainingSection({ data }: { data: HomeData }): ReactElement {
             onPress={() => navigation.navigate("Tasks")}
           />
         ) : null}
+        {data.openLists.map((openList) => (
+          <OpenListRow key={openList.list.id} {...openList} />
+        ))}
         {count === 0 ? (
           <Row
             icon="checkmark-done-outline"

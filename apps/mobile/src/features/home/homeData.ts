@@ -1,6 +1,7 @@
 import type { Records, TaskRecord } from "@mantel/sync";
 
 import { addDays, convertToDate, type IsoDate, MINUTE_MS } from "../../common/dates";
+import { listOpenLists } from "../lists/logic";
 import { listMeals, type Meal } from "../meals/logic";
 import { groupOccurrencesByDate, listOccurrences, type Occurrence } from "../schedule/logic";
 import { listRemainingTasks } from "../tasks/logic";
@@ -20,6 +21,7 @@ export interface HomeData {
   tomorrowEntries: AgendaEntry[];
   meals: Meal[];
   tasks: TaskRecord[];
+  openLists: ReturnType<typeof listOpenLists>;
 }
 
 /** Highlights the next event to start or, if there is none, one in progress. */
@@ -59,9 +61,10 @@ export function buildHomeData(records: Records, memberId: string, now: number, t
     tomorrowEntries: (occurrencesByDate.get(tomorrow) ?? []).map((occurrence) => ({ occurrence })),
     meals: listMeals(records, today),
     tasks: listRemainingTasks(records, memberId, today),
+    openLists: listOpenLists(records),
   };
 }
 
-export function countRemaining({ tasks }: HomeData): number {
-  return tasks.length;
+export function countRemaining({ tasks, openLists }: HomeData): number {
+  return tasks.length + openLists.length;
 }

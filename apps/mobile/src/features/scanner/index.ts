@@ -1,3 +1,2 @@
 export * from "./logic";
-export * from "./routes";
 export * from "./Scanner";

@@ -1,3 +1,0 @@
-import type { ScreenDefinitions } from "../../common/navigation";
-
-export const scannerScreens: ScreenDefinitions = {};
