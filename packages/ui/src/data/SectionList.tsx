@@ -91,6 +91,7 @@ export function SectionList<Item>({
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.kind}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && styles.listHeader}
       ListEmptyComponent={emptyState}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={dismissesKeyboardOnDrag ? "on-drag" : "none"}
@@ -102,6 +103,7 @@ export function SectionList<Item>({
 }
 
 const useStyles = createStyles((colors) => ({
+  listHeader: { paddingBottom: spacing.md },
   header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   gap: { paddingTop: spacing.lg },
   row: {

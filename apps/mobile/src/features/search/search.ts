@@ -3,6 +3,7 @@ import type { RecordOf, Records } from "@mantel/sync";
 import type { IsoDate } from "../../common/dates";
 import { memoizeByIdentity } from "../../common/memoize";
 import { cleanLine, foldText } from "../../common/text";
+import { describeCategory, formatAmountInput, getExpenseTitle } from "../expenses/logic";
 
 export const MIN_QUERY_LENGTH = 2;
 
@@ -44,7 +45,7 @@ export function getSearchTexts(
     case "loyalty_card":
       return [record.store_name, record.code?.value];
     case "expense":
-      return [record.note ?? record.category, record.category];
+      return [getExpenseTitle(record), describeCategory(record.category).label];
   }
 }
 
@@ -65,7 +66,7 @@ function isCurrent(record: SearchRecord, today: IsoDate): boolean {
 const getIndexEntry = memoizeByIdentity((record: SearchRecord) => {
   const texts = getSearchTexts(record);
   if (record.type === "expense") {
-    const amount = (record.amount_cents / 100).toFixed(2);
+    const amount = formatAmountInput(record.amount_cents);
     texts.push(amount, amount.replace(".", ","));
   }
   return { record, title: foldText(texts[0]), text: foldText(texts.join("\n")) };

@@ -1,0 +1,3 @@
+export { formatAmountInput, parseAmountCents } from "./amounts";
+export { calculateBalances, calculateShares } from "./balances";
+export { describeCategory, getExpenseTitle } from "./categories";
