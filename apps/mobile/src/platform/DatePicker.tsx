@@ -1,10 +1,9 @@
 import { Button, Sheet, Stack, useTheme } from "@mantel/ui";
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { format, parse } from "date-fns";
 import { type ReactElement, useState } from "react";
 import { Platform } from "react-native";
 
-import { MAX_DATE, MIN_DATE } from "../common/dates";
+import { convertToInstant, convertToLocalDateTime, getDatePart, MAX_DATE, MIN_DATE } from "../common/dates";
 import type { Region } from "../common/formatter";
 import { commonStrings } from "../common/strings";
 
@@ -18,15 +17,25 @@ export interface DatePickerProps {
   onCancel: () => void;
 }
 
-const PATTERNS = { date: "yyyy-MM-dd", time: "HH:mm" };
 // A day on which no zone skips a time.
-const REFERENCE_DATE = new Date(2001, 0, 15);
+const REFERENCE_DATE = "2001-01-15";
 
-function parseValue(value: string, mode: DatePickerProps["mode"]): Date {
-  return parse(value, PATTERNS[mode], REFERENCE_DATE);
+// The picker uses the device's current zone, while Date's local time keeps the zone in which Hermes started.
+function parseValue(value: string, { mode, region }: DatePickerProps): Date {
+  const localDateTime = mode === "date" ? `${value}T12:00` : `${REFERENCE_DATE}T${value}`;
+  return new Date(convertToInstant(localDateTime, region.timeZone));
 }
 
-const DATE_LIMITS = { minimumDate: parseValue(MIN_DATE, "date"), maximumDate: parseValue(MAX_DATE, "date") };
+function formatValue(date: Date, { mode, region }: DatePickerProps): string {
+  const localDateTime = convertToLocalDateTime(date.getTime(), region.timeZone);
+  return mode === "date" ? getDatePart(localDateTime) : localDateTime.slice(11);
+}
+
+function getLimits(props: DatePickerProps): { minimumDate?: Date; maximumDate?: Date } {
+  return props.mode === "date"
+    ? { minimumDate: parseValue(MIN_DATE, props), maximumDate: parseValue(MAX_DATE, props) }
+    : {};
+}
 
 /** The system's picker, open while it is mounted: a dialog on Android, and a sheet on iOS. */
 export function DatePicker(props: DatePickerProps): ReactElement {
@@ -46,10 +55,10 @@ function AndroidDialog(props: DatePickerProps): ReactElement {
     return (
       <DateTimePicker
         mode={mode}
-        value={parseValue(value, mode)}
+        value={parseValue(value, props)}
         is24Hour={region.uses24HourClock}
-        {...(mode === "date" ? DATE_LIMITS : {})}
-        onValueChange={(_, date) => onSelect(format(date, PATTERNS[mode]))}
+        {...getLimits(props)}
+        onValueChange={(_, date) => onSelect(formatValue(date, props))}
         onDismiss={onCancel}
       />
     );
@@ -57,9 +66,10 @@ function AndroidDialog(props: DatePickerProps): ReactElement {
   return dialog;
 }
 
-function IosPicker({ mode, value, onSelect }: DatePickerProps): ReactElement {
+function IosPicker(props: DatePickerProps): ReactElement {
+  const { mode, value, onSelect } = props;
   const { scheme, colors } = useTheme();
-  const [date, setDate] = useState(() => parseValue(value, mode));
+  const [date, setDate] = useState(() => parseValue(value, props));
   return (
     <>
       <Stack align="center">
@@ -67,13 +77,13 @@ function IosPicker({ mode, value, onSelect }: DatePickerProps): ReactElement {
           mode={mode}
           display={mode === "date" ? "inline" : "spinner"}
           value={date}
-          {...(mode === "date" ? DATE_LIMITS : {})}
+          {...getLimits(props)}
           themeVariant={scheme}
           accentColor={colors.primary}
           onValueChange={(_, newDate) => setDate(newDate)}
         />
       </Stack>
-      <Button label={commonStrings.done} onPress={() => onSelect(format(date, PATTERNS[mode]))} />
+      <Button label={commonStrings.done} onPress={() => onSelect(formatValue(date, props))} />
     </>
   );
 }
