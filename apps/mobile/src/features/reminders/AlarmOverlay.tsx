@@ -1,9 +1,10 @@
 import { colors, radii, spacing } from "@mantel/theme";
 import { Button, FieldError, Icon, Stack, Text, ThemeProvider } from "@mantel/ui";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useEffect, useState } from "react";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
 
 import { MAX_RINGING_DURATION_MS, type RingingState } from "../../platform/alarms/types";
 import { useServices } from "../session";
@@ -23,6 +24,27 @@ export function AlarmOverlay(): ReactElement | null {
   const [ringing, setRinging] = useState<RingingState>();
   useEffect(() => alarms.subscribeToRinging(setRinging), [alarms]);
   return ringing?.alarms.length ? <AlarmScreen {...ringing} /> : null;
+}
+
+function WindowCover({ children }: { children: ReactNode }): ReactElement {
+  // The keyboard has its own window, which would hide the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // iOS refuses to present a Modal while a dialog, share sheet or photo picker is open.
+  if (Platform.OS === "ios") {
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>;
+  }
+  return (
+    // Android's Back does nothing, so that an alarm never ends by accident.
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={() => undefined}
+    >
+      {children}
+    </Modal>
+  );
 }
 
 function AlarmScreen({ alarms: ringingAlarms, isSounding }: RingingState): ReactElement {
@@ -46,13 +68,7 @@ function AlarmScreen({ alarms: ringingAlarms, isSounding }: RingingState): React
   }, [ringtone, isSounding, alarmCount]);
 
   return (
-    // Android's Back does nothing, so that an alarm never ends by accident.
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={() => undefined}
-    >
+    <WindowCover>
       <ThemeProvider scheme="dark">
         <StatusBar style="light" />
         <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.xxl }]}>
@@ -85,7 +101,7 @@ function AlarmScreen({ alarms: ringingAlarms, isSounding }: RingingState): React
           </Stack>
         </View>
       </ThemeProvider>
-    </Modal>
+    </WindowCover>
   );
 }
 
