@@ -11,11 +11,30 @@ export interface WidgetTime {
   formatter: Formatter;
 }
 
-export function getLocalDate({ now, formatter }: WidgetTime): IsoDate {
-  return convertToDate(now, formatter.region.timeZone);
+/** The instants are epoch milliseconds, and `endAt` is the start of the next day. */
+export interface LocalDay {
+  date: IsoDate;
+  timeZone: string;
+  startAt: number;
+  lunchEndAt: number;
+  endAt: number;
 }
 
-/** Returns the start of the local day that is `dayOffset` days after `time`. */
-export function getDayStart(time: WidgetTime, dayOffset: number): number {
-  return convertToInstant(addDays(getLocalDate(time), dayOffset), time.formatter.region.timeZone);
+const LUNCH_END_TIME = "14:00";
+
+// Zone conversions are slow, and a timeline asks for the same day many times in a row.
+let cachedDay: LocalDay | undefined;
+
+export function getLocalDay({ now, formatter }: WidgetTime): LocalDay {
+  const { timeZone } = formatter.region;
+  if (cachedDay?.timeZone === timeZone && cachedDay.startAt <= now && now < cachedDay.endAt) return cachedDay;
+  const date = convertToDate(now, timeZone);
+  cachedDay = {
+    date,
+    timeZone,
+    startAt: convertToInstant(date, timeZone),
+    lunchEndAt: convertToInstant(`${date}T${LUNCH_END_TIME}`, timeZone),
+    endAt: convertToInstant(addDays(date, 1), timeZone),
+  };
+  return cachedDay;
 }

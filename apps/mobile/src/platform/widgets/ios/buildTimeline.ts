@@ -5,7 +5,7 @@ import { WIDGET_PADDING, type WidgetLayout } from "../layout/nodes";
 import { getNextChange, selectDay } from "../selectDay";
 import { strings } from "../strings";
 import type { WidgetName, WidgetSource } from "../types";
-import { getDayStart, type WidgetTime } from "../widgetTime";
+import { getLocalDay, type WidgetTime } from "../widgetTime";
 
 /** The smallest size of each family among the iPhones that the app supports. */
 export const FAMILY_SIZES = { small: { width: 148, height: 148 }, medium: { width: 321, height: 148 } };
@@ -44,11 +44,14 @@ function buildDateTimeline(start: WidgetTime): TimelineEntry[] {
     url: HOME_URL,
     size,
   });
-  return Array.from({ length: DATE_DAY_COUNT + 1 }, (_, dayOffset) => {
-    const now = dayOffset === 0 ? start.now : getDayStart(start, dayOffset);
-    const layout = dayOffset < DATE_DAY_COUNT ? buildDateLayout({ ...start, now }, size) : expiredLayout;
-    return { date: new Date(now), props: { small: layout, padding: WIDGET_PADDING } };
-  });
+  const entries: TimelineEntry[] = [];
+  let time = start;
+  for (let dayOffset = 0; dayOffset <= DATE_DAY_COUNT; dayOffset++) {
+    const layout = dayOffset < DATE_DAY_COUNT ? buildDateLayout(time, size) : expiredLayout;
+    entries.push({ date: new Date(time.now), props: { small: layout, padding: WIDGET_PADDING } });
+    time = { ...time, now: getLocalDay(time).endAt };
+  }
+  return entries;
 }
 
 function buildSnapshotTimeline(name: WidgetName, source: WidgetSource, start: WidgetTime): TimelineEntry[] {
@@ -63,7 +66,7 @@ function buildSnapshotTimeline(name: WidgetName, source: WidgetSource, start: Wi
     // The signed-out and out-of-date states last until the next snapshot.
     if (typeof selectDay(source, time) === "string") return entries;
     const now =
-      entries.length < MAX_INTRADAY_ENTRY_COUNT ? getNextChange(source, time) : getDayStart(time, 1);
+      entries.length < MAX_INTRADAY_ENTRY_COUNT ? getNextChange(source, time) : getLocalDay(time).endAt;
     time = { ...time, now };
   }
 }

@@ -1,6 +1,6 @@
 import { textSizes } from "@mantel/theme";
 
-import { getLocalDate, type WidgetTime } from "../widgetTime";
+import { getLocalDay, type WidgetTime } from "../widgetTime";
 
 import {
   createText,
@@ -19,7 +19,7 @@ const MIN_WIDTH_FOR_FULL_WEEKDAY = 124;
 /** Needs no snapshot, so the date is right while signed out too. */
 export function buildDateLayout(time: WidgetTime, size: WidgetSize): WidgetLayout {
   const { formatter } = time;
-  const date = getLocalDate(time);
+  const { date } = getLocalDay(time);
   const availableHeight = getContentHeight(size) - HEADER_HEIGHT - textSizes.bodySmall.lineHeight - 1;
   const dayNumberSize = Math.min(MAX_DAY_NUMBER_SIZE, Math.floor(availableHeight / LINE_HEIGHT_RATIO));
   const weekday = createText(

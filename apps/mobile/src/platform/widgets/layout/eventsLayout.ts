@@ -3,7 +3,7 @@ import { spacing, textSizes } from "@mantel/theme";
 import { selectDay, type WidgetDay } from "../selectDay";
 import { strings } from "../strings";
 import type { SnapshotEvent, WidgetSource } from "../types";
-import { getDayStart, type WidgetTime } from "../widgetTime";
+import { getLocalDay, type WidgetTime } from "../widgetTime";
 
 import { CALENDAR_URL } from "./dateLayout";
 import { buildMessageLayout, HOME_URL } from "./messageLayout";
@@ -26,15 +26,14 @@ interface EventRow extends SnapshotEvent {
   time: string;
 }
 
-function listEventRows(day: WidgetDay, time: WidgetTime): EventRow[] {
-  const dayStart = getDayStart(time, 0);
-  return [
-    ...day.allDayEvents.map((event) => ({ ...event, time: strings.allDay })),
-    ...day.remainingEvents.map((event) => ({
-      ...event,
-      time: event.startAt < dayStart ? strings.ongoing : time.formatter.formatTime(event.startAt),
-    })),
-  ];
+function listEventRows(day: WidgetDay, time: WidgetTime, maxCount: number): EventRow[] {
+  const dayStart = getLocalDay(time).startAt;
+  const allDayRows = day.allDayEvents.slice(0, maxCount).map((event) => ({ ...event, time: strings.allDay }));
+  const timedRows = day.remainingEvents.slice(0, maxCount - allDayRows.length).map((event) => ({
+    ...event,
+    time: event.startAt < dayStart ? strings.ongoing : time.formatter.formatTime(event.startAt),
+  }));
+  return [...allDayRows, ...timedRows];
 }
 
 function buildHeader(hiddenCount: number, isWide: boolean): WidgetNode {
@@ -76,8 +75,8 @@ export function buildEventsLayout(source: WidgetSource, time: WidgetTime, size: 
   const day = selectDay(source, time);
   if (typeof day === "string") return buildMessageLayout({ ...frame, message: strings[day], url: HOME_URL });
 
-  const rows = listEventRows(day, time);
-  if (rows.length === 0) {
+  const eventCount = day.allDayEvents.length + day.remainingEvents.length;
+  if (eventCount === 0) {
     const message = day.hasFinishedEvents ? strings.noMoreEvents : strings.noEvents;
     return buildMessageLayout({ ...frame, message, url: CALENDAR_URL });
   }
@@ -85,8 +84,8 @@ export function buildEventsLayout(source: WidgetSource, time: WidgetTime, size: 
   const availableHeight = getContentHeight(size) - HEADING_HEIGHT;
   const capacity = Math.max(1, Math.min(MAX_EVENT_COUNT, Math.floor(availableHeight / ROW_HEIGHT.min)));
   const rowHeight = Math.min(ROW_HEIGHT.max, Math.floor(availableHeight / capacity));
-  const visibleRows = rows.slice(0, capacity);
-  const hiddenCount = rows.length - visibleRows.length;
+  const visibleRows = listEventRows(day, time, capacity);
+  const hiddenCount = eventCount - visibleRows.length;
   return {
     background: getRoleColor("surface"),
     url: CALENDAR_URL,
