@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from tests.device import Device, get_error, run_in_parallel
+from tests.device import PASSWORD, Device, get_error, run_in_parallel
 
 EMAIL = "ana@example.com"
 
@@ -102,7 +102,7 @@ def test_link_ends_the_other_sessions_of_an_unconfirmed_account(owner, sign_in_b
 
 
 def test_link_leaves_a_confirmed_account_as_it_is(owner, read_token, sign_in_by_link):
-    owner.post(f"/confirm?token={read_token()}")
+    owner.post(f"/confirm?token={read_token()}", data={"password": PASSWORD})
 
     sign_in_by_link()
 
@@ -110,7 +110,7 @@ def test_link_leaves_a_confirmed_account_as_it_is(owner, read_token, sign_in_by_
 
 
 def test_link_session_sets_a_password_without_the_current_one_only_once(owner, read_token, sign_in_by_link):
-    owner.post(f"/confirm?token={read_token()}")
+    owner.post(f"/confirm?token={read_token()}", data={"password": PASSWORD})
     device = sign_in_by_link()
 
     statuses = [
@@ -120,10 +120,16 @@ def test_link_session_sets_a_password_without_the_current_one_only_once(owner, r
     assert statuses == [204, 403]
 
 
-@pytest.mark.parametrize(("method", "is_confirmed"), [("GET", False), ("POST", True)])
-def test_only_the_button_confirms_the_address(owner, anonymous, read_token, method, is_confirmed):
-    anonymous.request(method, f"/confirm?token={read_token()}")
+@pytest.mark.parametrize(
+    ("method", "password", "is_confirmed"),
+    [("GET", PASSWORD, False), ("POST", "", False), ("POST", "a\x00" * 100, False), ("POST", PASSWORD, True)],
+)
+def test_only_the_form_with_the_password_confirms_the_address(
+    owner, anonymous, read_token, method, password, is_confirmed
+):
+    response = anonymous.request(method, f"/confirm?token={read_token()}", data={"password": password})
 
+    assert response.status_code < 500
     assert owner.get_account()["is_email_confirmed"] is is_confirmed
 
 

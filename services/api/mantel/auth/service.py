@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
 
 from mantel.auth.links import consume_link, request_link
@@ -58,12 +58,16 @@ def sign_in_with_link(token: str) -> TokenPair:
     return start_session(user.id, can_reset_password=True)
 
 
-def confirm_email(token: str) -> bool:
-    """Return whether `token` was a valid confirmation link."""
-    email = consume_link(token, "confirmation")
-    if email is not None:
-        db.session.execute(update(User).where(User.email == email).values(email_confirmed_at=func.now()))
-    return email is not None
+def confirm_email(email: str, token: str, password: str) -> bool:
+    """Return whether `password` is the account's, and if so confirm `email` and consume its `token`.
+
+    Without the password, the address's owner could confirm an account that someone else controls.
+    """
+    user = authenticate_user(email, password)
+    if user is not None:
+        consume_link(token, "confirmation")
+        user.email_confirmed_at = datetime.now(UTC)
+    return user is not None
 
 
 def insert_user(email: str, password_hash: str | None) -> UUID | None:

@@ -32,6 +32,7 @@
   --on-primary: #ffffff;
   --secondary: #4f5f35;
   --clay: #c6733a;
+  --danger: #ab2a22;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -46,6 +47,7 @@
     --primary-tint: #4a2c18;
     --on-primary: #2b1607;
     --secondary: #c3d3a2;
+    --danger: #f69a88;
   }
 }
 
@@ -117,6 +119,33 @@ footer {
   margin-bottom: 4px;
   color: var(--primary);
   font-weight: 700;
+}
+
+label,
+.error {
+  display: block;
+  margin: 4px;
+  font-size: 0.875rem;
+  font-weight: 700;
+  text-align: start;
+}
+
+label {
+  margin-top: 24px;
+}
+
+.error {
+  color: var(--danger);
+}
+
+input {
+  width: 100%;
+  padding: 14px 16px;
+  border: 1px solid var(--control-border);
+  border-radius: 16px;
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
 }
 
 .button {
