@@ -167,7 +167,7 @@ def test_rejected_mutation_applies_none_of_its_changes(owner, task_id):
 @pytest.mark.parametrize(
     ("changes", "code"),
     [
-        ([build_change("task", title="")], "invalid_fields"),
+        ([build_change("task", title="")], "string_too_short"),
         ([build_change("task", title="a\x00b")], "invalid_fields"),
         ([build_change("task", title="cut \ud83d")], "invalid_fields"),
         ([build_change("task", **{"title": "a", "\ud83d": 1})], "invalid_fields"),

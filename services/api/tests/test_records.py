@@ -10,7 +10,7 @@ REMINDER = {"offset_minutes": 10, "kind": "normal"}
 @pytest.mark.parametrize(
     ("fields", "code"),
     [
-        ({"title": "  "}, "invalid_fields"),
+        ({"title": "  "}, "string_too_short"),
         ({"schedule": build_schedule("2027-03-23T17:00", "2027-03-23T16:59")}, "end_before_start"),
         ({"schedule": build_schedule("2027-02-30T17:00")}, "invalid_fields"),
         ({"schedule": build_schedule("2201-01-01")}, "year_out_of_range"),

@@ -141,7 +141,7 @@ export class MemoryHousehold {
       (value) => typeof value === "string",
     )) {
       if (name.trim() === "" || Array.from(name).length > limits.TaskFields.title.maxLength) {
-        throw new Rejection(name.trim() === "" ? "invalid_fields" : "string_too_long");
+        throw new Rejection(name.trim() === "" ? "string_too_short" : "string_too_long");
       }
     }
     const schedule = values.schedule as Schedule | undefined;

@@ -136,7 +136,7 @@ describe.each(["in-memory", "real"])("the %s server", (kind) => {
   });
 
   test.each([
-    ["invalid_fields", () => buildChange("task", { title: " " })],
+    ["string_too_short", () => buildChange("task", { title: " " })],
     ["string_too_long", () => buildChange("task", { title: "x".repeat(121) })],
     ["end_before_start", () => buildChange("event", { schedule: buildSchedule("2027-03-24", "2027-03-23") })],
     ["invalid_reference", () => buildChange("list_item", { list_id: randomUUID() })],

@@ -92,7 +92,7 @@ describe("with one invalid mutation among ten", () => {
     const restarted = await openDevice(household.ana, { storage: deviceA.storage });
 
     expect(restarted.getState().rejectedEntries.map((entry) => entry.rejectionCode)).toEqual([
-      "invalid_fields",
+      "string_too_short",
     ]);
   });
 

@@ -99,10 +99,10 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
-  withLeading: { paddingLeft: spacing.sm },
+  withLeading: { gap: 6, paddingLeft: 6, paddingRight: 10 },
   outline: { borderColor: colors.border, backgroundColor: colors.surface },
   filled: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
-  wrappingGroup: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  wrappingGroup: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
   scrollingGroup: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   scrollingContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

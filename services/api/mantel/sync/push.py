@@ -27,6 +27,7 @@ SPECIFIC_REJECTION_CODES = frozenset(
         "year_out_of_range",
         "zero_total_weight",
         "string_too_long",
+        "string_too_short",
     }
 )
 CHANGES_ADAPTER: TypeAdapter[list[Change]] = TypeAdapter(Annotated[list[Change], Field(min_length=1)])

@@ -61,6 +61,7 @@ export const strings = {
     invalid_recurrence: "It repeats in a way Mantel doesn’t support.",
     year_out_of_range: "Its date must be between 1900 and 2200.",
     zero_total_weight: "At least one person needs a share.",
+    string_too_short: "Its title or name is empty.",
     string_too_long: "Some of its text is too long.",
   } as Record<string, string | undefined>,
   unknownRejectionReason: "Something in it wasn’t accepted.",
