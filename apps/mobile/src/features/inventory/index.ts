@@ -1,3 +1,5 @@
-export * from "./routes";
-export * from "./medicineNotifications";
 export * from "./InventoryTile";
+export { MedicineRow } from "./ItemRow";
+export * from "./logic";
+export { startMedicineNotifications } from "./medicineNotifications";
+export * from "./routes";

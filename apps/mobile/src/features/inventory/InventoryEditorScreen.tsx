@@ -1,0 +1,131 @@
+import { limits } from "@mantel/api";
+import { createRecord, type InventoryItemRecord, restoreRecord, updateRecord } from "@mantel/sync";
+import { Row, RowGroup, SegmentedControl, TitleField } from "@mantel/ui";
+import { type ReactElement, useState } from "react";
+
+import type { ScreenProps } from "../../common/navigation";
+import { DeletedScreen, EditorScreen } from "../../common/StackScreen";
+import { cleanLine } from "../../common/text";
+import { useEditor } from "../../common/useEditor";
+import { checkRequiredText } from "../../common/validation";
+import { useFormatter, useServices } from "../session";
+import { useDeleteWithUndo, useMutate, useRecord } from "../sync";
+
+import { formatExpiry, type StorageLocation } from "./expiry";
+import { ExpiryField, MAX_QUANTITY, parseQuantity, QuantityField } from "./fields";
+import { parseExpiry } from "./parseExpiry";
+import { useExplainPermission } from "./permission";
+import { strings } from "./strings";
+
+const { editor } = strings;
+
+export function InventoryEditorScreen({ route }: ScreenProps<"InventoryEditor">): ReactElement {
+  // A notification can replace the params of an open editor.
+  return <ItemLoader key={route.params.itemId} {...route.params} />;
+}
+
+function ItemLoader({
+  itemId,
+  location = "freezer",
+}: {
+  itemId?: string;
+  location?: StorageLocation;
+}): ReactElement {
+  const [original] = useState(useRecord("inventory_item", itemId));
+  return itemId && !original ? <DeletedScreen /> : <ItemEditor original={original} location={location} />;
+}
+
+function ItemEditor({
+  original,
+  location,
+}: {
+  original: InventoryItemRecord | undefined;
+  location: StorageLocation;
+}): ReactElement {
+  const { createId } = useServices();
+  const formatter = useFormatter();
+  const mutate = useMutate();
+  const deleteWithUndo = useDeleteWithUndo();
+  const explainPermission = useExplainPermission();
+  const current = useRecord("inventory_item", original?.id);
+  const { draft, update, errors, validate, close } = useEditor(
+    () => ({
+      name: original?.name ?? "",
+      location: original?.storage_location ?? location,
+      quantity: String(original?.quantity ?? 1),
+      expiry: original?.expiry ? formatExpiry(original.expiry, formatter) : "",
+    }),
+    ({ name, quantity, expiry }) => ({
+      name: checkRequiredText(name, limits.InventoryItemFields.name, editor.nameRequired),
+      quantity: parseQuantity(quantity) === null ? editor.invalidQuantity(MAX_QUANTITY) : undefined,
+      expiry: expiry.trim() === "" ? undefined : parseExpiry(expiry, formatter.isMonthFirst).error,
+    }),
+  );
+
+  function saveItem(): void {
+    if (!validate()) {
+      return;
+    }
+    const fields = {
+      name: cleanLine(draft.name),
+      storage_location: draft.location,
+      quantity: Number(draft.quantity),
+      expiry: parseExpiry(draft.expiry, formatter.isMonthFirst).expiry ?? null,
+    };
+    mutate(
+      original
+        ? [updateRecord(original, fields), ...(current ? [] : [restoreRecord(original)])]
+        : [createRecord("inventory_item", createId(), fields)],
+    );
+    close();
+    if (fields.storage_location === "medicine" && fields.expiry) {
+      void explainPermission();
+    }
+  }
+
+  return (
+    <EditorScreen
+      title={original ? editor.editTitle : editor.newTitle}
+      onSave={saveItem}
+      isRecordDeleted={original && !current}
+    >
+      <TitleField
+        label={editor.name}
+        placeholder={editor.namePlaceholder[draft.location]}
+        autoFocus={!original}
+        value={draft.name}
+        onChangeText={(name) => update({ name })}
+        error={errors.name}
+      />
+      <SegmentedControl
+        labels={strings.locations}
+        value={draft.location}
+        onChange={(value) => update({ location: value })}
+      />
+      <ExpiryField
+        value={draft.expiry}
+        onChange={(expiry) => update({ expiry })}
+        error={errors.expiry}
+        hasPresets={draft.location === "freezer"}
+      />
+      <QuantityField
+        value={draft.quantity}
+        onChange={(quantity) => update({ quantity })}
+        error={errors.quantity}
+      />
+      {original ? (
+        <RowGroup>
+          <Row
+            icon="trash-outline"
+            title={editor.delete}
+            titleColor="danger"
+            onPress={() => {
+              close();
+              deleteWithUndo([original], strings.removed(original.name));
+            }}
+          />
+        </RowGroup>
+      ) : null}
+    </EditorScreen>
+  );
+}

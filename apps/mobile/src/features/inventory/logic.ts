@@ -1,0 +1,2 @@
+export { formatExpiry, listExpiringMedicines } from "./expiry";
+export { parseExpiryDate } from "./parseExpiry";
