@@ -93,16 +93,24 @@ export function searchRecords(records: Records, terms: readonly string[], today:
   if (terms.length === 0) {
     return [];
   }
+  return SEARCH_TYPES.map((type) => ({ type, records: searchTable(records[type], terms, today) })).filter(
+    (group) => group.records.length > 0,
+  );
+}
+
+function searchTable(
+  table: ReadonlyMap<string, SearchRecord>,
+  terms: readonly string[],
+  today: IsoDate,
+): SearchRecord[] {
   const containsAllTerms = (text: string): boolean => terms.every((term) => text.includes(term));
-  return SEARCH_TYPES.map((type) => ({
-    type,
-    records: getIndex(records[type])
-      .filter(({ text }) => containsAllTerms(text))
-      .map(({ record, title }) => ({
-        record,
-        rank: 2 * Number(containsAllTerms(title)) + Number(isCurrent(record, today)),
-      }))
-      .sort((first, second) => second.rank - first.rank || second.record.changed_at - first.record.changed_at)
-      .map(({ record }) => record),
-  })).filter((group) => group.records.length > 0);
+  // Two letters can match thousands of records, so they are put in buckets rather than sorted.
+  const recordsByRank: SearchRecord[][] = [[], [], [], []];
+  for (const { record, title, text } of getIndex(table)) {
+    if (containsAllTerms(text)) {
+      recordsByRank[2 * Number(containsAllTerms(title)) + Number(isCurrent(record, today))]?.push(record);
+    }
+  }
+  // A table lists records in the order in which they arrived.
+  return ([] as SearchRecord[]).concat(...recordsByRank).reverse();
 }
