@@ -1,4 +1,12 @@
 import { tzOffset } from "@date-fns/tz";
+import type { Day } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { endOfWeek } from "date-fns/endOfWeek";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+import { startOfMonth } from "date-fns/startOfMonth";
+import { startOfWeek } from "date-fns/startOfWeek";
 
 /** A calendar date with no zone, as `2027-03-23`. Such strings compare in date order. */
 export type IsoDate = string;
@@ -51,9 +59,23 @@ export function getWeekday(date: IsoDate): number {
   return new Date(parseWallClock(date)).getUTCDay();
 }
 
+// date-fns works on the device's local dates, which is safe when a date is both parsed and formatted in it.
+function formatRange(start: Date, end: Date): DateRange {
+  return {
+    startDate: formatISO(start, { representation: "date" }),
+    endDate: formatISO(end, { representation: "date" }),
+  };
+}
+
 export function getWeekRange(date: IsoDate, firstWeekday: number): DateRange {
-  const startDate = addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
-  return { startDate, endDate: addDays(startDate, 6) };
+  const options = { weekStartsOn: firstWeekday as Day };
+  return formatRange(startOfWeek(parseISO(date), options), endOfWeek(parseISO(date), options));
+}
+
+/** Returns the month that is `monthOffset` months after the one that contains `date`. */
+export function getMonthRange(date: IsoDate, monthOffset: number = 0): DateRange {
+  const day = addMonths(parseISO(date), monthOffset);
+  return formatRange(startOfMonth(day), endOfMonth(day));
 }
 
 // tzOffset formats a date through Intl, which is slow. Offsets change at most once a day.

@@ -2,6 +2,7 @@ import {
   addDays,
   countDaysBetween,
   type DateRange,
+  getMonthRange,
   getWeekRange,
   type IsoDate,
   MAX_DATE,
@@ -11,18 +12,6 @@ import {
 export type CalendarView = "month" | "week" | "day";
 
 const WEEK_LENGTH = 7;
-
-function getMonthStart(date: IsoDate, monthOffset: number): IsoDate {
-  const [year, month] = date.split("-").map(Number) as [number, number];
-  return new Date(Date.UTC(year, month - 1 + monthOffset)).toISOString().slice(0, 10);
-}
-
-function getMonthRange(date: IsoDate, monthOffset: number = 0): DateRange {
-  return {
-    startDate: getMonthStart(date, monthOffset),
-    endDate: addDays(getMonthStart(date, monthOffset + 1), -1),
-  };
-}
 
 /** Returns the month, week or day that contains `date`. */
 export function getPeriodRange(view: CalendarView, date: IsoDate, firstWeekday: number): DateRange {
