@@ -1,6 +1,7 @@
-import { radii, spacing } from "@mantel/theme";
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react";
+import { durations, radii, spacing } from "@mantel/theme";
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import { createStyles } from "../base/theme";
 
@@ -10,17 +11,35 @@ export function Card({ children }: { children: ReactNode }): ReactElement {
   return <View style={[styles.card, styles.padded]}>{children}</View>;
 }
 
+const FADE_IN = FadeIn.duration(durations.long);
+
+interface RowGroupProps {
+  /** Fades in a row that arrives after the first render, such as another member's addition. */
+  isAnimated?: boolean;
+  children: ReactNode;
+}
+
 /** A card of rows, with a divider between its direct children. */
-export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+export function RowGroup({ isAnimated, children }: RowGroupProps): ReactElement {
   const styles = useStyles();
+  const rows = Children.toArray(children);
+  const keys = rows.map((row, index) => (isValidElement(row) ? row.key : index));
+  const [initialKeys] = useState(keys);
   return (
     <View style={styles.card}>
-      {Children.toArray(children).map((child, index) => (
-        <Fragment key={isValidElement(child) ? child.key : index}>
-          {index > 0 ? <Divider /> : null}
-          {child}
-        </Fragment>
-      ))}
+      {rows.map((row, index) => {
+        const key = keys[index] ?? index;
+        return (
+          <Fragment key={key}>
+            {index > 0 ? <Divider /> : null}
+            {isAnimated && !initialKeys.includes(key) ? (
+              <Animated.View entering={FADE_IN}>{row}</Animated.View>
+            ) : (
+              row
+            )}
+          </Fragment>
+        );
+      })}
     </View>
   );
 }

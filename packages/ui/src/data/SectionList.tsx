@@ -74,7 +74,7 @@ export function SectionList<Item>({
     }
     const { title, titleVariant, detail, action } = cell.section;
     if (title === undefined) {
-      return <View style={cell.isFirst ? null : styles.gap} />;
+      return <View style={cell.isFirst ? styles.topEdge : styles.gap} />;
     }
     return (
       <View style={[styles.header, !cell.isFirst && styles.gap]}>
@@ -105,6 +105,7 @@ export function SectionList<Item>({
 const useStyles = createStyles((colors) => ({
   listHeader: { paddingBottom: spacing.md },
   header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  topEdge: { height: 1 },
   gap: { paddingTop: spacing.lg },
   row: {
     overflow: "hidden",
@@ -113,6 +114,12 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  // The margin keeps all rows equally high, because FlashList ignores a change of one point.
+  firstRow: {
+    marginTop: -1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 }));

@@ -42,7 +42,7 @@ export function HomeScreen(): ReactElement {
       <SyncStatus />
       <ReliabilityBanner />
       <Section variant="title" title={strings.today} detail={formatter.formatDate(today, "full")}>
-        <RowGroup>
+        <RowGroup isAnimated>
           {isCollapsed ? (
             <Row
               icon="chevron-down"
@@ -70,7 +70,7 @@ export function HomeScreen(): ReactElement {
       </Section>
       {hasEvents ? (
         <Section title={strings.tomorrow} detail={formatter.formatWeekdayAndDay(tomorrow)}>
-          <RowGroup>{renderAgenda(tomorrowEntries, tomorrow, strings.noEvents.tomorrow)}</RowGroup>
+          <RowGroup isAnimated>{renderAgenda(tomorrowEntries, tomorrow, strings.noEvents.tomorrow)}</RowGroup>
         </Section>
       ) : null}
       {hasEvents || countRemaining(data) > 0 ? <RemainingSection data={data} /> : null}

@@ -17,7 +17,7 @@ export function RemainingSection({ data }: { data: HomeData }): ReactElement {
   const omittedTaskCount = data.tasks.length - MAX_TASK_ROW_COUNT;
   return (
     <Section title={strings.remaining} detail={count > 0 ? strings.remainingCount(count) : undefined}>
-      <RowGroup>
+      <RowGroup isAnimated>
         {data.tasks.slice(0, MAX_TASK_ROW_COUNT).map((task) => (
           <CompactTaskRow key={task.id} task={task} />
         ))}
