@@ -6,7 +6,7 @@ import { createHousehold, type TestHousehold, type TestUser } from "../../dev/de
 import { loadDemoRecords } from "../../dev/demo/records";
 import { FAKE_SESSION_KEY } from "../../dev/fakes/coreFakes";
 
-import { API_URL } from "./addresses";
+import { API_URL, APP_URL } from "./addresses";
 
 export { createUser, pullRecords, pushChanges } from "../../dev/demo/household";
 export { expect };
@@ -54,11 +54,16 @@ export const test = base.extend<Fixtures>({
   openDevice: async ({ browser, today }, provide) => {
     const pages: Page[] = [];
     const pageErrors: string[] = [];
+    const foreignUrls: string[] = [];
+    const ownHosts = ["", new URL(API_URL).host, new URL(APP_URL).host];
+    const recordUrl = (url: string) => ownHosts.includes(new URL(url).host) || foreignUrls.push(url);
     await provide(async (user, { time = `${today}T14:20`, prepare, ...options } = {}) => {
       const region = { ...REGION, ...options.region };
       const page = await browser.newPage({ timezoneId: region.timeZone });
       pages.push(page);
       page.on("pageerror", (error) => pageErrors.push(error.stack ?? error.message));
+      page.on("request", (request) => recordUrl(request.url()));
+      page.on("websocket", (socket) => recordUrl(socket.url()));
       const session = await page.context().newCDPSession(page);
       await session.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 44, bottom: 20 } });
 
@@ -84,5 +89,7 @@ export const test = base.extend<Fixtures>({
     });
     await Promise.all(pages.map((page) => page.context().close()));
     expect(pageErrors).toEqual([]);
+    // Checked after every test, so the suite as a whole shows that the app contacts only its own server.
+    expect(foreignUrls).toEqual([]);
   },
 });
