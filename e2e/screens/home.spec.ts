@@ -87,6 +87,7 @@ test("search", async ({ demoHousehold, openDevice }) => {
   await pressButton(page, "Search everything");
   await captureScreen(page, "search-idle");
   await getField(page, "Search everything").fill("pump");
+  await expect(getText(page, "Recipes")).toBeVisible();
   await captureScreen(page, "search");
   await getField(page, "Search everything").fill("zebra");
   await expect(getText(page, "Nothing found")).toBeVisible();

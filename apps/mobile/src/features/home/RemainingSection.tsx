@@ -2,6 +2,7 @@ import { Row, RowGroup, Section } from "@mantel/ui";
 import type { ReactElement } from "react";
 
 import { useAppNavigation } from "../../common/navigation";
+import { MedicineRow } from "../inventory";
 import { OpenListRow } from "../lists";
 import { CompactTaskRow } from "../tasks";
 
@@ -29,6 +30,9 @@ export function RemainingSection({ data }: { data: HomeData }): ReactElement {
             onPress={() => navigation.navigate("Tasks")}
           />
         ) : null}
+        {data.medicines.map((item) => (
+          <MedicineRow key={item.id} item={item} />
+        ))}
         {data.openLists.map((openList) => (
           <OpenListRow key={openList.list.id} {...openList} />
         ))}

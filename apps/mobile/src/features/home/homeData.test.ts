@@ -65,3 +65,14 @@ test.each([
 ])("decides whether %s remains to do", (_, fields, expectedCount) => {
   expect(buildData([buildRecord("task", fields)]).tasks).toHaveLength(expectedCount);
 });
+
+test("lists medicines that have expired or expire within 30 days", () => {
+  const medicines = ["2027-03-01", "2027-04-22", "2027-04-23"].map((date) =>
+    buildRecord("inventory_item", { expiry: { date, precision: "day" } }),
+  );
+
+  expect(buildData(medicines).medicines.map(({ expiry }) => expiry.date)).toEqual([
+    "2027-03-01",
+    "2027-04-22",
+  ]);
+});

@@ -1,6 +1,7 @@
-import type { Records, TaskRecord } from "@mantel/sync";
+import type { InventoryItemRecord, Records, TaskRecord } from "@mantel/sync";
 
 import { addDays, convertToDate, type IsoDate, MINUTE_MS } from "../../common/dates";
+import { listExpiringMedicines } from "../inventory/logic";
 import { listOpenLists } from "../lists/logic";
 import { listMeals, type Meal } from "../meals/logic";
 import { groupOccurrencesByDate, listOccurrences, type Occurrence } from "../schedule/logic";
@@ -21,6 +22,7 @@ export interface HomeData {
   tomorrowEntries: AgendaEntry[];
   meals: Meal[];
   tasks: TaskRecord[];
+  medicines: InventoryItemRecord[];
   openLists: ReturnType<typeof listOpenLists>;
 }
 
@@ -61,10 +63,11 @@ export function buildHomeData(records: Records, memberId: string, now: number, t
     tomorrowEntries: (occurrencesByDate.get(tomorrow) ?? []).map((occurrence) => ({ occurrence })),
     meals: listMeals(records, today),
     tasks: listRemainingTasks(records, memberId, today),
+    medicines: listExpiringMedicines(records.inventory_item, today),
     openLists: listOpenLists(records),
   };
 }
 
-export function countRemaining({ tasks, openLists }: HomeData): number {
-  return tasks.length + openLists.length;
+export function countRemaining({ tasks, medicines, openLists }: HomeData): number {
+  return tasks.length + medicines.length + openLists.length;
 }

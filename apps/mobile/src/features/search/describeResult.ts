@@ -5,6 +5,7 @@ import type { IconName } from "@mantel/ui";
 import type { IsoDate } from "../../common/dates";
 import type { Formatter } from "../../common/formatter";
 import type { Route } from "../../common/navigation";
+import { formatExpiry } from "../inventory/logic";
 import { findRelevantOccurrence } from "../schedule/logic";
 
 import type { SearchRecord } from "./search";
@@ -84,7 +85,12 @@ export function describeResult(
             route: { name: "ShoppingList", params: { listId: record.id } },
           };
     case "inventory_item": {
-      const summary = strings.storageLocations[record.storage_location];
+      const summary = [
+        strings.storageLocations[record.storage_location],
+        record.expiry && formatExpiry(record.expiry, formatter),
+      ]
+        .filter(Boolean)
+        .join(" · ");
       const route: Route = { name: "InventoryEditor", params: { itemId: record.id } };
       return record.storage_location === "freezer"
         ? { icon: "snow", tone: "blue", summary, route }
