@@ -1,9 +1,10 @@
-import { withPlugins, type ConfigPlugin } from "expo/config-plugins";
+import { AndroidConfig, withAndroidManifest, withPlugins, type ConfigPlugin } from "expo/config-plugins";
 import type { Widget as AndroidWidget } from "react-native-android-widget";
 
 import type { WidgetName } from "../src/platform/widgets/types";
 
 const UPDATE_PERIOD_MS = 30 * 60_000;
+const LIBRARY_IMAGE_PROVIDER = "com.reactnativeandroidwidget.RNWidgetImageProvider";
 
 interface WidgetDeclaration {
   name: WidgetName;
@@ -54,6 +55,17 @@ function toAndroidWidget({ name, label, description, cellWidth }: WidgetDeclarat
   };
 }
 
+/** The alarm module declares WidgetImageProvider, which checks its caller, under the same authority. */
+const withoutLibraryImageProvider: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    const { provider = [] } = application as { provider?: { $: Record<string, string> }[] };
+    const otherProviders = provider.filter(({ $ }) => $["android:name"] !== LIBRARY_IMAGE_PROVIDER);
+    const removal = { $: { "android:name": LIBRARY_IMAGE_PROVIDER, "tools:node": "remove" } };
+    Object.assign(application, { provider: [...otherProviders, removal] });
+    return mod;
+  });
+
 /** Declares the same three widgets to both platforms. */
 const withWidgets: ConfigPlugin = (config) => {
   const appId = config.ios?.bundleIdentifier;
@@ -64,6 +76,7 @@ const withWidgets: ConfigPlugin = (config) => {
     ios: { supportedFamilies: iosFamilies, contentMarginsDisabled: true },
   }));
   return withPlugins(config, [
+    withoutLibraryImageProvider,
     ["react-native-android-widget", { widgets: WIDGETS.map(toAndroidWidget) }],
     [
       "expo-widgets",
