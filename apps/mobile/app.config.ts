@@ -10,7 +10,7 @@ import { googleServicesFiles } from "./plugins/googleServices";
 const CAMERA_PERMISSION = "Mantel uses the camera to scan barcodes and to photograph recipes and cards.";
 
 const firebasePlugins: ExpoConfig["plugins"] = googleServicesFiles
-  ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics", "./plugins/withDynamicFrameworks.ts"]
+  ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"]
   : [];
 
 const config: ExpoConfig = {
@@ -56,6 +56,17 @@ const config: ExpoConfig = {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     "expo-background-task",
+    [
+      "expo-build-properties",
+      {
+        ios: {
+          // An app that is built with Xcode 27 aborts at launch without the scene life cycle.
+          enableSceneSupport: true,
+          // React Native Firebase gets its SDK from Swift Package Manager, which needs dynamic frameworks.
+          useFrameworks: googleServicesFiles ? "dynamic" : undefined,
+        },
+      },
+    ],
     [
       "expo-camera",
       { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false },

@@ -25,6 +25,7 @@ function checkAndroidProject(root: string): void {
       'android:allowBackup="false"',
       '<data android:scheme="mantel"/>',
       'android:name="firebase_messaging_auto_init_enabled" android:value="false"',
+      'RNWidgetImageProvider" tools:node="remove"',
       ...BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}" tools:node="remove"`),
       ...WIDGET_NAMES.map((name) => `<receiver android:name=".widget.${name}" android:exported="false"`),
     ],
@@ -54,11 +55,13 @@ function checkIosProject(root: string): void {
       "NSAlarmKitUsageDescription",
       "NSCameraUsageDescription",
       "BGTaskSchedulerPermittedIdentifiers",
+      "EXExpoAppSceneDelegate",
       "<string>processing</string>",
       "<string>mantel</string>",
     ],
     ["NSMicrophoneUsageDescription", "<string>audio</string>"],
   );
+  assertFile(`${root}/Mantel/AppDelegate.swift`, ["ExpoReactNativeFactoryProvider"], ["startReactNative"]);
   assertFile(
     `${root}/Mantel/Mantel.entitlements`,
     [APP_GROUP, "<key>com.apple.developer.usernotifications.time-sensitive</key><true/>"],
