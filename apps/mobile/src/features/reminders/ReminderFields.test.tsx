@@ -86,6 +86,20 @@ test("does not ask again after Not now", async () => {
   expect(screen.queryByText("Let Mantel remind you?")).toBeNull();
 });
 
+test("asks for no further permission straight after Not now", async () => {
+  await openEditor({
+    configure(fakes) {
+      fakes.notifications.permission = "undetermined";
+      fakes.alarms.status.exactAlarms = false;
+    },
+  });
+  await addReminder(/^Alarm/);
+
+  await press("Not now");
+
+  expect(screen.queryByText("Continue")).toBeNull();
+});
+
 test("opens the exact-alarm setting for a first alarm", async () => {
   const { alarms } = await openEditor({ configure: (fakes) => (fakes.alarms.status.exactAlarms = false) });
 

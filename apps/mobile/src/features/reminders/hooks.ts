@@ -53,7 +53,9 @@ export function useRequestPermissions(): (kind: Reminder["kind"]) => Promise<voi
       if (status?.[check] !== false || explainedPermissions.includes(check)) continue;
       store.setState({ explainedPermissions: [...explainedPermissions, check] });
       const { confirmLabel, cancelLabel, [check]: reason } = strings.permission;
-      if (await confirm({ ...reason, confirmLabel, cancelLabel })) await fixCheck(check);
+      // The next check waits for another reminder: iOS cannot present a dialog while this one is closing.
+      if (!(await confirm({ ...reason, confirmLabel, cancelLabel }))) return;
+      await fixCheck(check);
     }
   };
 }
