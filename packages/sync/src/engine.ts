@@ -20,6 +20,7 @@ const MAX_PUSH_CHANGE_COUNT = limits.PushRequest.mutations.maxItems;
 // At 3 bytes per UTF-16 code unit, this stays below the server's 2 MB.
 const MAX_PUSH_LENGTH = 650_000;
 const INVALID_REQUEST_STATUSES: (number | null)[] = [400, 413, 422];
+const STORAGE_ERROR_CODE = "storage_error";
 
 export interface SyncState extends RecordsView {
   /** False until the first download has finished. */
@@ -134,9 +135,9 @@ export class SyncEngine {
       this.isSyncRequested = false;
       failureCode = await this.syncOnce().then(
         () => null,
-        (error: unknown) => (error instanceof StorageError ? "storage_error" : getErrorCode(error)),
+        (error: unknown) => (error instanceof StorageError ? STORAGE_ERROR_CODE : getErrorCode(error)),
       );
-      this.store.setState(failureCode ? { failureCode } : { failureCode, hasStorageError: false });
+      this.store.setState({ failureCode, hasStorageError: failureCode === STORAGE_ERROR_CODE });
     } while (this.isSyncRequested && !this.isClosed);
     this.activeSync = null;
     return failureCode === null;

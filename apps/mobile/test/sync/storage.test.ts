@@ -114,6 +114,19 @@ test("sends the edit once storage works again", async () => {
   expect(deviceB.list("task")).toHaveLength(1);
 });
 
+test("stops reporting a failed write once storage works, even offline", async () => {
+  const wrapTransport = () => ({ push: () => Promise.reject(new Error("Offline")) });
+  const { deviceA } = await createDevicePair({ optionsA: { wrapTransport } });
+  deviceA.storage.beforeWrite = failWrite;
+  deviceA.mutate(buildChange("task"));
+  await deviceA.sync();
+
+  deviceA.storage.beforeWrite = () => undefined;
+  await deviceA.sync();
+
+  expect(deviceA.getState().hasStorageError).toBe(false);
+});
+
 test("ignores a record type from a newer server", async () => {
   const { deviceA, serverRecords } = await createDevicePair();
   const { records } = deviceA.getState();
