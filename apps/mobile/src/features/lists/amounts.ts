@@ -1,22 +1,21 @@
 import { type Amount, parseAmount } from "./parseLine";
-import { findUnit } from "./units";
+import { findUnit, type Unit } from "./units";
 
 const FRACTIONS = Object.entries({ "⅛": 1 / 8, "¼": 1 / 4, "⅓": 1 / 3, "½": 1 / 2, "⅔": 2 / 3, "¾": 3 / 4 });
 const LARGE_METRIC_UNITS = { g: "kg", ml: "l" };
 
-function formatNumber(value: number, isDecimal: boolean): string {
+function formatNumber(value: number, metric: Unit["metric"]): string {
   const whole = Math.floor(value);
-  const fraction = isDecimal
-    ? undefined
-    : FRACTIONS.find(([, part]) => Math.abs(value - whole - part) < 0.005);
-  return fraction ? `${whole || ""}${fraction[0]}` : String(Number(value.toFixed(3)));
+  const fraction = metric ? undefined : FRACTIONS.find(([, part]) => Math.abs(value - whole - part) < 0.005);
+  // Three decimals of a gram would read as a thousands separator.
+  const decimalCount = metric?.factor === 1 ? 2 : 3;
+  return fraction ? `${whole || ""}${fraction[0]}` : String(Number(value.toFixed(decimalCount)));
 }
 
 /** Returns "3", "1.5 kg", "1½ cups", "2–3" or "2 × 400 g tins". */
 export function formatAmount({ quantity, unit, minimum }: Amount): string {
-  const isDecimal = findUnit(unit)?.metric !== undefined;
   const number = [minimum, quantity]
-    .flatMap((value) => (value === undefined ? [] : formatNumber(value, isDecimal)))
+    .flatMap((value) => (value === undefined ? [] : formatNumber(value, findUnit(unit)?.metric)))
     .join("–");
   if (!unit) {
     return number;

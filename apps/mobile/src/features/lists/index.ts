@@ -1,3 +1,4 @@
+export { useAdditionContext } from "./hooks";
 export * from "./logic";
 export * from "./OpenListRow";
 export * from "./routes";

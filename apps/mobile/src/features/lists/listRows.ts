@@ -13,6 +13,7 @@ export interface ListRow {
   name: string;
   quantity: string | null;
   isChecked: boolean;
+  authorIds: string[];
   items: ListItemRecord[];
 }
 
@@ -49,6 +50,7 @@ function buildRow(items: ListItemRecord[]): ListRow {
     name: first.name,
     quantity,
     isChecked: first.checked,
+    authorIds: [...new Set(items.map((item) => item.added_by))],
     items,
   };
   rowCache.set(first, row);

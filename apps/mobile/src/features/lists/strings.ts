@@ -1,4 +1,4 @@
-import { formatCount } from "../../common/text";
+import { formatCount, joinNames } from "../../common/text";
 
 export const strings = {
   title: "Lists",
@@ -7,7 +7,6 @@ export const strings = {
   pin: "Pin to the top",
   unpin: "Unpin",
   index: {
-    shopping: "Shopping",
     notes: "Notes",
     fab: "New",
     add: "New list or note",
@@ -56,8 +55,8 @@ export const strings = {
     name: "Name",
     nameRequired: "Type what to buy.",
     quantity: "Quantity",
-    quantityPlaceholder: "2, 500 g, a big one…",
-    addedBy: (names: string) => `Added by ${names}`,
+    quantityPlaceholder: "Optional, like 2 or 500 g",
+    addedBy: (names: string[]) => `Added by ${joinNames(names)}`,
     delete: "Delete item",
   },
   scanner: {

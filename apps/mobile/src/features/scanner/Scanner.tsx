@@ -1,4 +1,4 @@
-import { fixedColors, radii, spacing } from "@mantel/theme";
+import { colors, fixedColors, radii, spacing } from "@mantel/theme";
 import { Button, EmptyState, Header, IconButton, Screen, Text, ThemeProvider } from "@mantel/ui";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
@@ -133,7 +133,9 @@ function Viewfinder(props: ScannerProps & { isGranted: boolean; onError: () => v
           />
         </View>
         <View style={styles.center}>
-          <View style={styles.frame} />
+          <View style={styles.frame}>
+            <View style={styles.aimLine} />
+          </View>
           <Text weight="semibold" align="center">
             {props.hint}
           </Text>
@@ -151,11 +153,18 @@ const styles = StyleSheet.create({
   // The shadow dims everything outside the frame.
   frame: {
     flexShrink: 1,
+    justifyContent: "center",
     height: 200,
     borderRadius: radii.card,
     borderWidth: 3,
     borderColor: fixedColors.white,
     boxShadow: `0 0 0 1200px ${fixedColors.scrim}`,
+  },
+  aimLine: {
+    height: 2,
+    marginHorizontal: spacing.xl,
+    borderRadius: radii.pill,
+    backgroundColor: colors.dark.primary,
   },
   footer: { justifyContent: "flex-end", gap: spacing.sm, minHeight: 140 },
 });
