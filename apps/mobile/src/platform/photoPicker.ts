@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchCameraAsync, launchImageLibraryAsync } from "expo-image-picker";
 
@@ -7,7 +7,8 @@ import type { PhotoPicker } from "./captureServices";
 const JPEG_QUALITY = 0.8;
 
 function removeFile(file: File): void {
-  if (file.exists) {
+  // Only a copy in the cache, never the user's original.
+  if (file.uri.startsWith(Paths.cache.uri) && file.exists) {
     file.delete();
   }
 }
