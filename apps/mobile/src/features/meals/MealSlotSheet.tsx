@@ -1,67 +1,125 @@
 import { limits } from "@mantel/api";
-import { Button, Sheet, TextField } from "@mantel/ui";
+import { Button, Icon, Inline, Row, RowGroup, Sheet, Stack, Text, TextField } from "@mantel/ui";
 import type { ReactElement } from "react";
 
-import type { IsoDate } from "../../common/dates";
+import { useAppNavigation } from "../../common/navigation";
 import { commonStrings } from "../../common/strings";
-import { cleanLine } from "../../common/text";
+import { cleanLine, foldText } from "../../common/text";
 import { useForm } from "../../common/useEditor";
 import { checkRequiredText } from "../../common/validation";
-import { useMutate, useRecords } from "../sync";
+import { useFormatter } from "../session";
+import { useRecords } from "../sync";
 
-import { clearMeal, findMeal, setMeal, type Slot } from "./mealSlots";
+import { type Dish, findMeal, type SlotKey } from "./mealSlots";
+import { RecipePicture } from "./RecipePicture";
+import { filterRecipes } from "./recipes";
 import { strings } from "./strings";
+import { describeSlot, usePlanDish } from "./usePlanDish";
 
-interface MealSlotSheetProps {
-  date: IsoDate;
-  slot: Slot;
-  onClose: () => void;
-}
+const MAX_RECIPE_COUNT = 12;
+const { slotSheet } = strings;
 
-export function MealSlotSheet(props: MealSlotSheetProps): ReactElement {
+export function MealSlotSheet({ date, slot, onClose }: SlotKey & { onClose: () => void }): ReactElement {
+  const navigation = useAppNavigation();
+  const planDish = usePlanDish();
   return (
-    <Sheet title={strings.slots[props.slot]} onClose={props.onClose}>
-      <MealSlotForm {...props} />
+    <Sheet title={describeSlot({ date, slot }, useFormatter())} onClose={onClose}>
+      <MealSlotForm
+        date={date}
+        slot={slot}
+        onSelect={(dish) => {
+          onClose();
+          planDish({ date, slot }, dish);
+        }}
+        onOpenRecipe={(recipeId) => {
+          onClose();
+          navigation.navigate("Recipe", { recipeId });
+        }}
+      />
     </Sheet>
   );
 }
 
-function MealSlotForm({ date, slot, onClose }: MealSlotSheetProps): ReactElement {
-  const mutate = useMutate();
-  const meal = findMeal(useRecords(), date, slot);
-  const { draft, update, errors, validate } = useForm(
-    () => ({ name: meal?.name ?? "" }),
-    ({ name }) => ({ name: checkRequiredText(name, limits.MealContent.free_text, strings.mealNameRequired) }),
-  );
+interface MealSlotFormProps extends SlotKey {
+  /** Receives undefined to clear the slot. */
+  onSelect: (dish: Dish | undefined) => void;
+  onOpenRecipe: (recipeId: string) => void;
+}
 
-  function saveMeal(): void {
+function MealSlotForm({ date, slot, onSelect, onOpenRecipe }: MealSlotFormProps): ReactElement {
+  const records = useRecords();
+  const meal = findMeal(records, date, slot);
+  const recipeId = meal?.recipeId;
+  const { draft, update, errors, validate, isDirty } = useForm(
+    () => ({ name: recipeId ? "" : (meal?.name ?? "") }),
+    ({ name }) => ({
+      name: checkRequiredText(cleanLine(name), limits.MealContent.free_text, slotSheet.required),
+    }),
+  );
+  const recipes = filterRecipes(records.recipe, isDirty ? draft.name : "");
+
+  function saveText(): void {
+    const name = cleanLine(draft.name);
+    const recipe = recipes.find((candidate) => foldText(candidate.name) === foldText(name));
     if (validate()) {
-      mutate([setMeal(date, slot, { recipe_id: null, free_text: cleanLine(draft.name) })]);
-      onClose();
+      onSelect({ name: recipe?.name ?? name, recipeId: recipe?.id ?? null });
     }
   }
 
   return (
     <>
       <TextField
-        label={strings.mealName}
-        placeholder={strings.mealNamePlaceholder}
+        label={slotSheet.mealName}
+        isLabelHidden
+        placeholder={slotSheet.placeholder}
         returnKeyType="done"
         value={draft.name}
         onChangeText={(name) => update({ name })}
-        onSubmitEditing={saveMeal}
+        onSubmitEditing={saveText}
         error={errors.name}
+        trailing={isDirty ? <Button isCompact label={commonStrings.save} onPress={saveText} /> : null}
       />
-      <Button label={commonStrings.save} onPress={saveMeal} />
       {meal ? (
-        <Button
-          variant="outline"
-          label={strings.clear}
-          onPress={() => {
-            mutate([clearMeal(date, slot)]);
-            onClose();
-          }}
-        />
+        <Inline gap="sm" isWrapping>
+          {recipeId ? (
+            <Button
+              variant="surface"
+              isCompact
+              icon="book-outline"
+              label={slotSheet.openRecipe}
+              onPress={() => onOpenRecipe(recipeId)}
+            />
+          ) : null}
+          <Button
+            variant="surface"
+            isCompact
+            icon="close"
+            label={slotSheet.clear}
+            onPress={() => onSelect(undefined)}
+          />
+        </Inline>
+      ) : null}
+      {recipes.length > 0 ? (
+        <RowGroup>
+          {recipes.slice(0, MAX_RECIPE_COUNT).map(({ id, name, photo_id }) => (
+            <Row
+              key={id}
+              role="radio"
+              isChecked={id === recipeId}
+              leading={<RecipePicture name={name} photoId={photo_id} size="thumbnail" />}
+              title={name}
+              trailing={id === recipeId ? <Icon name="checkmark" color="primary" /> : null}
+              onPress={() => onSelect({ name, recipeId: id })}
+            />
+          ))}
+        </RowGroup>
+      ) : null}
+      {recipes.length > MAX_RECIPE_COUNT ? (
+        <Stack align="center">
+          <Text variant="bodySmall" color="textMuted">
+            {slotSheet.more(recipes.length - MAX_RECIPE_COUNT)}
+          </Text>
+        </Stack>
       ) : null}
     </>
   );

@@ -1,1 +1,2 @@
+export * from "./ingredients";
 export * from "./mealSlots";

@@ -1,7 +1,16 @@
 import type { Change, Schemas } from "@mantel/api";
-import { createRecord, deleteRecord, deriveId, type MealSlotRecord, type Records } from "@mantel/sync";
+import {
+  createRecord,
+  deleteRecord,
+  deriveId,
+  type MealSlotRecord,
+  type RecipeRecord,
+  type Records,
+  updateRecord,
+} from "@mantel/sync";
 
 import type { IsoDate } from "../../common/dates";
+import { compareCodeUnits } from "../../common/text";
 
 export type Slot = MealSlotRecord["slot"];
 export const SLOTS: Slot[] = ["lunch", "dinner"];
@@ -37,4 +46,45 @@ export function setMeal(date: IsoDate, slot: Slot, content: Schemas["MealContent
 
 export function clearMeal(date: IsoDate, slot: Slot): Change {
   return deleteRecord({ type: "meal_slot", id: getMealSlotId(date, slot) });
+}
+
+export interface SlotKey {
+  date: IsoDate;
+  slot: Slot;
+}
+
+/** What a slot can hold. */
+export type Dish = Pick<Meal, "name" | "recipeId">;
+
+/** Fills a slot or, without `dish`, clears it. */
+export function planDish({ date, slot }: SlotKey, dish: Dish | undefined): Change {
+  return dish
+    ? setMeal(date, slot, { recipe_id: dish.recipeId, free_text: dish.name })
+    : clearMeal(date, slot);
+}
+
+/** Moves the meal of `source` to `target`, and any meal there to `source`. */
+export function swapMeals(records: MealRecords, source: SlotKey, target: SlotKey): Change[] {
+  const meal = findMeal(records, source.date, source.slot);
+  return meal ? [planDish(target, meal), planDish(source, findMeal(records, target.date, target.slot))] : [];
+}
+
+/** Returns the changes that make a renamed recipe's slots show its current name once it is deleted. */
+export function updateMealNames(slots: Records["meal_slot"], recipe: RecipeRecord): Change[] {
+  return [...slots.values()]
+    .filter(({ content }) => content.recipe_id === recipe.id && content.free_text !== recipe.name)
+    .map((record) => updateRecord(record, { content: { recipe_id: recipe.id, free_text: recipe.name } }));
+}
+
+export function findNextMeal(
+  slots: Records["meal_slot"],
+  recipeId: string,
+  today: IsoDate,
+): SlotKey | undefined {
+  return [...slots.values()]
+    .filter(({ date, content }) => content.recipe_id === recipeId && date >= today)
+    .sort(
+      (first, second) =>
+        compareCodeUnits(first.date, second.date) || SLOTS.indexOf(first.slot) - SLOTS.indexOf(second.slot),
+    )[0];
 }
