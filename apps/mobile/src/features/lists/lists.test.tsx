@@ -98,7 +98,7 @@ test("a new list opens, and can be renamed", async () => {
   await renderApp();
   await press("Lists", "tab");
   await press("New list or note");
-  await press(/New list.+together/);
+  await press(/Things to buy or pack/);
   typeText("List name", "Camping");
   await press("Create list");
 
