@@ -1,6 +1,6 @@
 import type { LoyaltyCardRecord } from "@mantel/sync";
 import { durations, fixedColors, spacing } from "@mantel/theme";
-import { Button, IconButton, Inline, Stack, Text } from "@mantel/ui";
+import { Button, Icon, IconButton, Inline, Stack, Text } from "@mantel/ui";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useState } from "react";
@@ -152,7 +152,8 @@ function CardFace({ card }: { card: LoyaltyCardRecord }): ReactElement {
             fit="contain"
             label={checkout.photo(store_name)}
             fallback={
-              <Stack padding="xl">
+              <Stack align="center" gap="sm" padding="xl">
+                <Icon name="image-outline" size={40} color={ON_PANEL} />
                 <Text color={ON_PANEL} align="center">
                   {photo_id ? checkout.photoPending : checkout.noCode}
                 </Text>

@@ -1,7 +1,7 @@
 import { fixedColors, spacing } from "@mantel/theme";
 import { Stack, Text } from "@mantel/ui";
 import { type ReactElement, useMemo } from "react";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, useWindowDimensions, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import Svg, { Path } from "react-native-svg";
 
@@ -12,6 +12,8 @@ import { strings } from "./strings";
 
 /** Four modules of the smallest symbol, which has 21, and therefore more than four of any other. */
 const QR_QUIET_ZONE_RATIO = 4 / 21;
+/** Leaves room for the store name and the number on a short screen. */
+const MAX_QR_HEIGHT_RATIO = 0.42;
 const MAX_LARGE_TEXT_LENGTH = 16;
 const SIZES = {
   checkout: { barHeight: 170, maxQrSize: 400, barPadding: spacing.xxl },
@@ -31,7 +33,7 @@ export function CodePanel({ code, width, variant }: CodePanelProps): ReactElemen
   const { value, format } = code;
   const text = formatCodeValue(code);
   const isLarge = variant === "checkout" && text.length <= MAX_LARGE_TEXT_LENGTH;
-  const qrSize = Math.min(width, maxQrSize);
+  const qrSize = Math.floor(Math.min(width, maxQrSize, useWindowDimensions().height * MAX_QR_HEIGHT_RATIO));
   return (
     <View
       style={[

@@ -1,7 +1,7 @@
 import { limits } from "@mantel/api";
 import { createRecord, type InventoryItemRecord, restoreRecord, updateRecord } from "@mantel/sync";
 import { Row, RowGroup, SegmentedControl, TitleField } from "@mantel/ui";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 
 import type { ScreenProps } from "../../common/navigation";
 import { DeletedScreen, EditorScreen } from "../../common/StackScreen";
@@ -19,19 +19,19 @@ import { strings } from "./strings";
 
 const { editor } = strings;
 
-export function InventoryEditorScreen({ route }: ScreenProps<"InventoryEditor">): ReactElement {
-  // A notification can replace the params of an open editor.
-  return <ItemLoader key={route.params.itemId} {...route.params} />;
-}
-
-function ItemLoader({
-  itemId,
-  location = "freezer",
-}: {
-  itemId?: string;
-  location?: StorageLocation;
-}): ReactElement {
+export function InventoryEditorScreen({ navigation, route }: ScreenProps<"InventoryEditor">): ReactElement {
+  const [{ itemId, location = "freezer" }] = useState(route.params);
   const [original] = useState(useRecord("inventory_item", itemId));
+  const requestedItemId = route.params.itemId;
+
+  // A notification for another item replaces this route's params. That item opens on top, which keeps this draft.
+  useEffect(() => {
+    if (requestedItemId !== itemId) {
+      navigation.setParams({ itemId });
+      navigation.push("InventoryEditor", { itemId: requestedItemId });
+    }
+  }, [navigation, itemId, requestedItemId]);
+
   return itemId && !original ? <DeletedScreen /> : <ItemEditor original={original} location={location} />;
 }
 

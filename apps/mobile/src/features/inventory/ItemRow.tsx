@@ -21,7 +21,7 @@ const URGENCY_ICONS = {
   valid: undefined,
 } as const;
 /** In points at the default text size. A narrower row gives the icon's room to the text. */
-const MIN_WIDTH_WITH_ICON = 300;
+const MIN_WIDTH_WITH_ICON = 340;
 
 /** The row of the Inventory screen. Taking the last one removes the item. */
 export function ItemRow({ item }: { item: InventoryItemRecord }): ReactElement {

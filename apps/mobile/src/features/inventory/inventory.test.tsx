@@ -138,14 +138,17 @@ test("leads to the settings when the permission is denied", async () => {
   expect(fakes.links.opened).toEqual(["settings"]);
 });
 
-test("opens the tapped medicine while another one is open", async () => {
+test("opens the tapped medicine over another one, and keeps that draft", async () => {
   const { fakes } = await openMedicines([SYRUP, { id: "drops", name: "Drops" }]);
   await press(/^Syrup/);
+  typeText("Name", "Fever syrup");
 
   act(() => fakes.notifications.tap("mantel://medicines/drops"));
   await settle();
-
   expect(screen.getByDisplayValue("Drops")).toBeOnTheScreen();
+  await press("Close");
+
+  expect(screen.getByDisplayValue("Fever syrup")).toBeOnTheScreen();
 });
 
 test("opens the Medicine tab for a notification of a removed medicine", async () => {
