@@ -2,7 +2,7 @@ const transform = { "\\.[cm]?[jt]sx?$": ["babel-jest", { presets: ["babel-preset
 const roots = ["<rootDir>/apps", "<rootDir>/packages", "<rootDir>/dev"];
 
 // Dates in tests are literals in this zone, unless a test passes another one.
-process.env.TZ ??= "Europe/Berlin";
+process.env.TZ = "Europe/Berlin";
 
 module.exports = {
   testTimeout: 60_000,

@@ -4,6 +4,9 @@ import { findChromium } from "../scripts/findChromium";
 
 import { API_PORT, API_URL, APP_PORT, APP_URL } from "./support/addresses";
 
+// The iOS widget layout, which tests evaluate in this process, reads the local zone.
+process.env.TZ = "Europe/Berlin";
+
 export default defineConfig({
   outputDir: "results",
   fullyParallel: true,

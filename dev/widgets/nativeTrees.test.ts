@@ -4,7 +4,7 @@ import { buildTimeline } from "../../apps/mobile/src/platform/widgets/ios/buildT
 import { WIDGET_NAMES } from "../../apps/mobile/src/platform/widgets/types";
 
 import { createAndroidEvaluator, createIosEvaluator } from "./nativeTrees";
-import { SAMPLE_TIME, SAMPLE_SOURCES } from "./sampleSnapshots";
+import { createTime, SAMPLE_TIME, SAMPLE_SOURCES } from "./sampleSnapshots";
 
 const listNodes = (node) => [node, ...[node.children ?? node.props.children ?? []].flat().flatMap(listNodes)];
 const listTexts = (tree) => listNodes(tree).flatMap((node) => node.props.text ?? []);
@@ -96,6 +96,15 @@ describe("iOS", () => {
     const tree = buildIosTree("DateWidget", { widgetContentMargins: undefined });
 
     expect(findModifier(tree, "background").style.color).toBe(colors.light.surface);
+  });
+
+  test("asks for an update, and shows no wrong time, after a change of time zone", () => {
+    const timeBeforeTravel = createTime("2027-03-23T09:20", { timeZone: "America/New_York" });
+    const [{ props }] = buildTimeline("EventsWidget", SAMPLE_SOURCES.planned, timeBeforeTravel);
+
+    const tree = evaluateIos(props, { widgetFamily: "systemMedium", colorScheme: "light" });
+
+    expect(listTexts(tree)).toEqual(["Open Mantel to update"]);
   });
 
   test("asks for an update when WidgetKit passes no props", () => {

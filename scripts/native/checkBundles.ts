@@ -38,6 +38,11 @@ export function checkBundles(outputDirectory: string): void {
       [widgetLibrary],
       `the ${platform} bundle must contain only its own widget library`,
     );
+    assert.deepEqual(
+      sources.filter((source) => /analytics/i.test(source)),
+      [],
+      `the ${platform} bundle contains analytics code`,
+    );
     const byteCount = statSync(path.join(directory, path.basename(mapName, ".map"))).size;
     console.log(`${platform} bundle: ${sources.length} modules, ${(byteCount / 1e6).toFixed(2)} MB`);
   }

@@ -1,3 +1,4 @@
+import { getOffsetMs, MINUTE_MS } from "../../../common/dates";
 import { buildWidgetLayout } from "../layout/buildWidgetLayout";
 import { buildDateLayout } from "../layout/dateLayout";
 import { buildMessageLayout, HOME_URL } from "../layout/messageLayout";
@@ -18,6 +19,8 @@ export interface IosWidgetProps {
   /** Absent for a widget that has only the small family. */
   medium?: WidgetLayout;
   padding: typeof WIDGET_PADDING;
+  /** The entry's instant and the offset that it was built for, as Date's getTimezoneOffset reports it. */
+  zone: { instant: number; offsetMinutes: number };
 }
 
 export interface TimelineEntry {
@@ -25,11 +28,17 @@ export interface TimelineEntry {
   props: IosWidgetProps;
 }
 
-function buildProps(name: WidgetName, source: WidgetSource, time: WidgetTime): IosWidgetProps {
+type Layouts = Pick<IosWidgetProps, "small" | "medium">;
+
+function createEntry({ now, formatter }: WidgetTime, layouts: Layouts): TimelineEntry {
+  const zone = { instant: now, offsetMinutes: 0 - getOffsetMs(formatter.region.timeZone, now) / MINUTE_MS };
+  return { date: new Date(now), props: { ...layouts, padding: WIDGET_PADDING, zone } };
+}
+
+function buildLayouts(name: WidgetName, source: WidgetSource, time: WidgetTime): Layouts {
   return {
     small: buildWidgetLayout(name, source, time, FAMILY_SIZES.small),
     medium: buildWidgetLayout(name, source, time, FAMILY_SIZES.medium),
-    padding: WIDGET_PADDING,
   };
 }
 
@@ -48,7 +57,7 @@ function buildDateTimeline(start: WidgetTime): TimelineEntry[] {
   let time = start;
   for (let dayOffset = 0; dayOffset <= DATE_DAY_COUNT; dayOffset++) {
     const layout = dayOffset < DATE_DAY_COUNT ? buildDateLayout(time, size) : expiredLayout;
-    entries.push({ date: new Date(time.now), props: { small: layout, padding: WIDGET_PADDING } });
+    entries.push(createEntry(time, { small: layout }));
     time = { ...time, now: getLocalDay(time).endAt };
   }
   return entries;
@@ -59,9 +68,9 @@ function buildSnapshotTimeline(name: WidgetName, source: WidgetSource, start: Wi
   let previousJson = "";
   let time = start;
   for (;;) {
-    const props = buildProps(name, source, time);
-    const json = JSON.stringify(props);
-    if (json !== previousJson) entries.push({ date: new Date(time.now), props });
+    const layouts = buildLayouts(name, source, time);
+    const json = JSON.stringify(layouts);
+    if (json !== previousJson) entries.push(createEntry(time, layouts));
     previousJson = json;
     // The signed-out and out-of-date states last until the next snapshot.
     if (typeof selectDay(source, time) === "string") return entries;

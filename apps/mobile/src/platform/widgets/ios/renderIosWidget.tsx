@@ -76,8 +76,11 @@ export function renderIosWidget(props: Partial<IosWidgetProps>, environment: Wid
     }
   }
 
+  // iOS cannot wake the app after a change of time zone, and the stored days and times are then wrong.
+  const isZoneCurrent =
+    props.zone && new Date(props.zone.instant).getTimezoneOffset() === props.zone.offsetMinutes;
   // WidgetKit passes no props for its placeholder, or when the stored timeline is damaged.
-  if (!layout || !Array.isArray(layout.children) || !props.padding) {
+  if (!layout || !Array.isArray(layout.children) || !props.padding || !isZoneCurrent) {
     const surface = scheme === "dark" ? "black" : "white";
     return (
       <VStack modifiers={[padding(), containerBackground(surface, "widget")]}>
