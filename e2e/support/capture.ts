@@ -41,6 +41,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   const viewport = page.viewportSize();
   async function captureVariant(variant: string) {
     await page.waitForTimeout(SETTLE_MS);
+    // Clicking a control in a sheet that is still rising can scroll the whole document.
+    await page.evaluate(() =>
+      document.querySelectorAll("html, body, #root").forEach((element) => element.scrollTo(0, 0)),
+    );
     await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${variant}.png`) });
   }
 

@@ -35,3 +35,4 @@ export * from "./overlays/Menu";
 export * from "./overlays/OverlayProvider";
 export * from "./overlays/Sheet";
 export * from "./overlays/Toast";
+export * from "./layout/useIsCramped";

@@ -1,13 +1,12 @@
 import { sizes, spacing } from "@mantel/theme";
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon, type IconName } from "../base/Icon";
 import { Text } from "../base/Text";
 import { createStyles, type Foreground } from "../base/theme";
 import { Touchable } from "../base/Touchable";
-
-const LARGE_FONT_SCALE = 1.3;
+import { useIsCramped } from "../layout/useIsCramped";
 
 export interface RowProps {
   title: ReactNode;
@@ -71,8 +70,8 @@ export function Row(props: RowProps): ReactElement {
 
 function RowContent(props: RowProps): ReactElement {
   const { icon, titleColor } = props;
-  // Large text leaves no room for a value beside the title.
-  const isValueBelow = useWindowDimensions().fontScale > LARGE_FONT_SCALE && !props.subtitle;
+  // A narrow screen or large text leaves no room for a value beside the title.
+  const isValueBelow = useIsCramped() && !props.subtitle;
   const [subtitle, value] = isValueBelow ? [props.value, undefined] : [props.subtitle, props.value];
   const styles = useStyles();
   return (

@@ -141,6 +141,9 @@ export function SelectField({ value, onPress, ...fieldProps }: SelectFieldProps)
 const useStyles = createStyles((colors) => ({
   field: { gap: spacing.xs },
   labelLine: {
+    flexWrap: "wrap",
+    columnGap: spacing.md,
+    rowGap: spacing.md,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",

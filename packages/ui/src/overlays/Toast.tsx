@@ -1,6 +1,7 @@
 import { radii, sizes, spacing } from "@mantel/theme";
 import type { ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 
@@ -69,11 +70,19 @@ const TOAST_CONFIG = {
 };
 
 export function ToastHost(): ReactElement {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return (
+    <View style={[styles.host, { bottom: Math.max(bottom, keyboardHeight) }]}>
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={BOTTOM_OFFSET} avoidKeyboard={false} />
+    </View>
+  );
 }
 
 const useStyles = createStyles((colors) => ({
+  host: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "box-none" },
   toast: {
     alignSelf: "stretch",
     flexDirection: "row",

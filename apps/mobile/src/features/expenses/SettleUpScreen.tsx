@@ -13,6 +13,7 @@ import {
   Stack,
   StatusLine,
   SwipeToDelete,
+  useIsCramped,
   useOverlays,
 } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
@@ -43,6 +44,7 @@ export function SettleUpScreen(): ReactElement {
   );
   const members = useTable("member");
   const getMemberName = useMemberName();
+  const isCramped = useIsCramped();
   const [selected, setSelected] = useState<Transfer>();
   const describeTransfer = ({ payerId, recipientId }: Transfer): string =>
     labels.transfer(getMemberName(payerId), getMemberName(recipientId));
@@ -62,11 +64,13 @@ export function SettleUpScreen(): ReactElement {
               <Row
                 key={index}
                 leading={
-                  <Inline gap="xs" aria-hidden>
-                    {payer}
-                    <Icon name="arrow-forward" size={14} />
-                    {recipient}
-                  </Inline>
+                  isCramped ? null : (
+                    <Inline gap="xs" aria-hidden>
+                      {payer}
+                      <Icon name="arrow-forward" size={14} />
+                      {recipient}
+                    </Inline>
+                  )
                 }
                 title={describeTransfer(transfer)}
                 trailing={<Amount cents={transfer.amountCents} currency={transfer.currency} />}

@@ -1,3 +1,4 @@
 export * from "./Photo";
 export * from "./PhotoField";
 export * from "./photoUploads";
+export { getPhotoCache } from "./PhotoCache";

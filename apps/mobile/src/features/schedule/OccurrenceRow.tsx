@@ -1,5 +1,5 @@
 import { radii, spacing } from "@mantel/theme";
-import { Icon, Row, Text, useTheme } from "@mantel/ui";
+import { Icon, Row, Text, useIsCramped, useTheme } from "@mantel/ui";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -31,6 +31,7 @@ export function OccurrenceRow({ occurrence, date, note, emphasis }: OccurrenceRo
   const openOccurrence = useOpenOccurrence();
   const formatter = useFormatter();
   const members = useTable("member");
+  const isCramped = useIsCramped();
   const hasColumns = useWindowDimensions().fontScale <= MAX_COLUMN_FONT_SCALE;
   const isFinished = emphasis === "finished";
   const barColor = useTheme().getTone(isFinished ? "neutral" : getEventTone(event, members)).main;
