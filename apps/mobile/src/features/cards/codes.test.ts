@@ -59,6 +59,8 @@ test.each([
   ["upc_a", "036000291452", { format: "ean13", value: "0036000291452" }],
   ["ean13", "036000291452", { format: "ean13", value: "0036000291452" }],
   ["upc_e", "04252614", { format: "upc_e", value: "04252614" }],
+  ["org.iso.Code39", "NP-2291", { format: "code39", value: "NP-2291" }],
+  ["Codabar", "A21234B", { format: "codabar", value: "A21234B" }],
   ["itf14", "123456", { format: "itf", value: "123456" }],
   ["code128", "0036000291452", { format: "code128", value: "0036000291452" }],
   ["code39", "NP 2291", { format: "code39", value: "NP 2291" }],

@@ -36,6 +36,9 @@ const FORMATS_BY_SCAN_TYPE: Record<string, CodeFormat | undefined> = {
   itf14: "itf",
   codabar: "codabar",
   qr: "qr",
+  // On iOS, expo-camera's fallback decoder reports AVFoundation's names.
+  "org.iso.Code39": "code39",
+  Codabar: "codabar",
 };
 
 /** Android's prefix for GS1-128, whose function characters the scanned text does not preserve. */

@@ -7,7 +7,7 @@ export const strings = {
   everyone: "Everyone",
   search: "Search cards",
   closeSearch: "Close search",
-  empty: { title: "No cards yet", hint: "Add a loyalty card once, and everyone has it at the till." },
+  empty: { title: "No cards yet", hint: "Add one, and everyone has it at the till." },
   noMatch: { title: "No card matches", hint: "Try the shop’s name, the owner or the number." },
   tileEmpty: "Ready at the till",
   count: (count: number) => formatCount(count, "card"),
