@@ -3,7 +3,7 @@ import { deleteRecord } from "@mantel/sync";
 import { buildChange } from "../../apps/mobile/test/records";
 import { getField, getText, openTab, pressButton, setOffline } from "../support/actions";
 import { captureScreen } from "../support/capture";
-import { pushChanges, test } from "../support/fixtures";
+import { expect, pushChanges, test } from "../support/fixtures";
 import { addItem, getItem, openGroceries, scanCode } from "../support/lists";
 
 test("the index, a note and a new list", async ({ demoHousehold, openDevice }) => {
@@ -14,7 +14,10 @@ test("the index, a note and a new list", async ({ demoHousehold, openDevice }) =
   await captureScreen(page, "lists-note");
   await pressButton(page, "Back");
   await pressButton(page, "New list or note");
+  // A click on a sheet that is still rising makes the browser scroll the page.
+  await page.waitForTimeout(700);
   await pressButton(page, /New list.+together/);
+  await expect(getField(page, "List name")).toBeFocused();
   await pressButton(page, "Create list");
   await captureScreen(page, "lists-new-invalid");
 });
@@ -52,9 +55,9 @@ test("a crowded list, then a finished one", async ({ household, openDevice }) =>
   await pushChanges(household.ana, [
     list,
     buildItem("ana", { name, quantity: "2 packs" }),
-    buildItem("ana", { name: "Flour", quantity: "1.5 kg" }),
+    buildItem("ana", { name: "Flour", quantity: "1.5 kg", position: 1 }),
   ]);
-  await pushChanges(household.ben, [buildItem("ben", { name: "Flour", quantity: "1 cup" })]);
+  await pushChanges(household.ben, [buildItem("ben", { name: "Flour", quantity: "1 cup", position: 2 })]);
   const page = await openDevice(household.ana);
   await openTab(page, "Lists");
   await pressButton(page, /^Everything/);
@@ -70,6 +73,7 @@ test("the scanner", async ({ demoHousehold, openDevice }) => {
   await pressButton(page, "Scan a barcode");
   await captureScreen(page, "scanner");
   await scanCode(page, "upc_a", "036000291452");
+  await expect(getField(page, "Product name")).toBeFocused();
   await getField(page, "Product name").fill("Rye crackers");
   await captureScreen(page, "scanner-new-product");
   await pressButton(page, "Add to list");

@@ -1,6 +1,6 @@
 import { join } from "node:path";
 
-import { getField, getText, openTab, pressButton } from "../support/actions";
+import { getField, getText, openTab, pressButton, setOffline } from "../support/actions";
 import { captureScreen } from "../support/capture";
 import { test } from "../support/fixtures";
 import { choosePhoto, dragOver, getSlot, getTrayTile, openRecipes, TEXT_FILE } from "../support/meals";
@@ -60,6 +60,10 @@ test("an empty planner, and a first recipe", async ({ household, openDevice }) =
   await captureScreen(page, "meals-editor-invalid");
   await getField(page, "Name").fill("Grandmother’s slow-roasted lamb with rosemary and white beans");
   await pressButton(page, "Save");
-  await pressButton(page, /^Grandmother/);
+  await pressButton(page, "See all");
+  await pressButton(page, /Grandmother.*Serves/);
   await captureScreen(page, "meals-recipe-blank");
+  await setOffline(page, true);
+  await pressButton(page, "Delete recipe");
+  await captureScreen(page, "meals-recipes-empty-offline");
 });

@@ -82,16 +82,17 @@ test("a cleared item is suggested, and takes the typed quantity", async () => {
   expect(getLabels()).toEqual(["Milk, 2"]);
 });
 
-test("checking one item of 500 renders only that row and the one that scrolls into view", async () => {
+test("checking one item of 500 renders none of the rows that stay on screen", async () => {
   await openGroceries(Array.from({ length: 500 }, (_, index) => ({ name: `Item ${index}` })));
   const previousLabels = getLabels();
+  const getRenderedTitles = () => ui.Row.mock.calls.map(([{ title }]) => title);
+  expect(getRenderedTitles()).toContain("Item 4");
   ui.Row.mockClear();
 
   await press("Item 3", "checkbox");
 
-  const renderedTitles = ui.Row.mock.calls.map(([{ title }]) => title);
   expect(getLabels()).not.toContain("Item 3");
-  expect(renderedTitles.filter((title) => previousLabels.includes(title))).toEqual([]);
+  expect(getRenderedTitles().filter((title) => previousLabels.includes(title))).toEqual([]);
 });
 
 test("a new list opens, and can be renamed", async () => {

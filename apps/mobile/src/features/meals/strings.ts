@@ -24,7 +24,7 @@ export const strings = {
   },
   slotSheet: {
     mealName: "Meal",
-    placeholder: "Find a recipe, or type anything",
+    placeholder: "Type a meal or recipe",
     required: "Type what you’re having.",
     openRecipe: "Open recipe",
     clear: "Clear",
