@@ -1,14 +1,9 @@
-import type { components, operations } from "./generated/schema";
+import type { components } from "./generated/schema";
 
 export type Schemas = components["schemas"];
-export type OperationId = keyof operations;
 
 export type JsonContent<Message> = Message extends { content: { "application/json": infer Body } }
   ? Body
-  : never;
-
-export type ResponseBody<Id extends OperationId> = operations[Id]["responses"] extends { 200: infer Response }
-  ? JsonContent<Response>
   : never;
 
 export type Mutation = Schemas["Mutation"];

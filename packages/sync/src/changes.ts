@@ -2,7 +2,7 @@ import type { Change, RecordType } from "@mantel/api";
 import isEqual from "fast-deep-equal";
 import { v5 as createNameBasedUuid } from "uuid";
 
-import type { FieldsOf, RecordMetadata } from "./records";
+import type { FieldsOf, RecordMetadata, Records } from "./records";
 
 type ServerField =
   "deleted" | "created_by" | "user_id" | "joined_at" | "removed_at" | "owner_id" | "invite_code";
@@ -54,7 +54,7 @@ export function getChangedFields<Fields extends object>(original: object, fields
  */
 export function updateRecord<Type extends RecordType>(
   original: RecordKey<Type>,
-  fields: Partial<WritableFields<NoInfer<Type>>>,
+  fields: NoInfer<Partial<WritableFields<Type>>>,
 ): Change {
   return { type: original.type, id: original.id, fields: getChangedFields(original, fields) } as Change;
 }
@@ -65,4 +65,13 @@ export function deleteRecord({ type, id }: RecordKey<RecordType>): Change {
 
 export function restoreRecord({ type, id }: RecordKey<RecordType>): Change {
   return { type, id, fields: { deleted: false } };
+}
+
+/** Returns the changes that put every record that `changes` touches back as it is in `records`. */
+export function invertChanges(changes: readonly Change[], records: Records): Change[] {
+  return changes.map((change) => {
+    const previous: Record<string, unknown> | undefined = records[change.type].get(change.id);
+    const fields = Object.fromEntries(Object.keys(change.fields).map((name) => [name, previous?.[name]]));
+    return previous ? ({ type: change.type, id: change.id, fields } as Change) : deleteRecord(change);
+  });
 }

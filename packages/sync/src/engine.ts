@@ -112,6 +112,15 @@ export class SyncEngine {
     return this.activeSync;
   }
 
+  /** Syncs, and throws if mutations are still unsent. For an action that would lose or omit them. */
+  async sendPending(): Promise<void> {
+    await this.sync();
+    const { pendingEntries, failureCode } = this.store.getState();
+    if (failureCode !== null && pendingEntries.length > 0) {
+      throw new ApiError(failureCode, null);
+    }
+  }
+
   /** Stops the engine. Once this resolves, the engine writes nothing more to storage. */
   async close(): Promise<void> {
     this.isClosed = true;

@@ -42,8 +42,6 @@ export const EMPTY_RECORDS: Records = {
   settlement: new Map(),
 };
 
-export const RECORD_TYPES = Object.keys(EMPTY_RECORDS) as RecordType[];
-
 /** References without whose target a record is hidden. Parents come before their children. */
 export const PARENT_REFERENCES: readonly { childType: RecordType; field: string; parentType: RecordType }[] =
   [
@@ -60,13 +58,11 @@ export interface RecordReference {
 export type HouseholdRecord = RecordOf<"household">;
 export type MemberRecord = RecordOf<"member">;
 export type EventRecord = RecordOf<"event">;
-export type EventExclusionRecord = RecordOf<"event_exclusion">;
 export type TaskRecord = RecordOf<"task">;
 export type RecipeRecord = RecordOf<"recipe">;
 export type MealSlotRecord = RecordOf<"meal_slot">;
 export type ListRecord = RecordOf<"list">;
 export type ListItemRecord = RecordOf<"list_item">;
-export type ProductCodeRecord = RecordOf<"product_code">;
 export type InventoryItemRecord = RecordOf<"inventory_item">;
 export type LoyaltyCardRecord = RecordOf<"loyalty_card">;
 export type SharingPlanRecord = RecordOf<"sharing_plan">;

@@ -2,7 +2,8 @@ import { type ReactElement, useEffect } from "react";
 
 import { type DeepLink, openRoute, type Route, useAppNavigation } from "../common/navigation";
 import { AlarmOverlay } from "../features/reminders";
-import { useActiveHousehold, useRuntime } from "../features/session";
+import { useActiveHousehold } from "../features/session";
+import { useSignOut } from "../features/settings";
 import { FirstDownloadScreen, useSyncState } from "../features/sync";
 
 import { linkResolvers, screens } from "./routes";
@@ -17,10 +18,10 @@ interface LinkProps {
 }
 
 export function HouseholdNavigator(linkProps: LinkProps): ReactElement {
-  const { sessions } = useRuntime();
+  const signOut = useSignOut();
   const hasReplica = useSyncState((state) => state.hasReplica);
   if (!hasReplica) {
-    return <FirstDownloadScreen onSignOut={() => void sessions.signOut()} />;
+    return <FirstDownloadScreen onSignOut={signOut} />;
   }
   return (
     <>

@@ -1,3 +1,4 @@
+import { ApiError } from "@mantel/api";
 import { screen } from "@testing-library/react-native";
 
 import { addChildren, createUser } from "../../../../../dev/demo/household";
@@ -30,7 +31,9 @@ test("creates a household in the device's country", async () => {
   typeText("Your name", "Eve");
   await press("Create household");
 
-  expect([...server.households.values()].at(-1).listRecords("household")).toMatchObject([{ name: "Oak Lane", country: "IRL" }]);
+  expect([...server.households.values()].at(-1).listRecords("household")).toMatchObject([
+    { name: "Oak Lane", country: "IRL" },
+  ]);
 });
 
 test("explains an unknown invite code", async () => {
@@ -38,7 +41,9 @@ test("explains an unknown invite code", async () => {
 
   await enterInviteCode("zzzz-zzzz");
 
-  expect(await screen.findByText("That code doesn’t match a household. Check it and try again.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("That code doesn’t match a household. Check it and try again."),
+  ).toBeOnTheScreen();
 });
 
 test("lets a joining user claim a member without an account", async () => {
@@ -48,7 +53,9 @@ test("lets a joining user claim a member without an account", async () => {
   await press("Cleo", "radio");
   await press("Join household");
 
-  expect(serverRecords.findFields("member", household.memberIds.cleo).user_id).toBe(household.newcomer.account.id);
+  expect(serverRecords.findFields("member", household.memberIds.cleo).user_id).toBe(
+    household.newcomer.account.id,
+  );
 });
 
 test("lets any member add a child", async () => {
@@ -95,4 +102,19 @@ test("shares the invite code", async () => {
   await press("Share the code");
 
   expect(fakes.sharing.texts[0].replaceAll(" ", "")).toContain(household.inviteCode);
+});
+
+test("does not leave while changes are unsent", async () => {
+  const { server } = await openFamily("ben");
+  server.addRoute("post", "/api/households/{household_id}/mutations", () =>
+    Promise.reject(new ApiError("service_unavailable", 503)),
+  );
+  await press(/Add a child/);
+  typeText("Name", "Cleo");
+  await press("Save");
+
+  await press("Leave household");
+  await press("Leave");
+
+  expect(server.requestLog.filter((request) => request.endsWith("/leave"))).toEqual([]);
 });

@@ -33,7 +33,7 @@ export function useHouseholdActions(): HouseholdActions {
     }
     try {
       // Queued changes go first: they may create the member concerned, or be refused afterwards.
-      await engine.sync();
+      await engine.sendPending();
       await sendRequest();
       await engine.sync();
     } catch (error) {
@@ -41,7 +41,7 @@ export function useHouseholdActions(): HouseholdActions {
     }
   }
 
-  const forgetHousehold = (): Promise<void> =>
+  const clearMembership = (): Promise<void> =>
     sessions.updateAccount({ membership: null }, { wasRemoved: false });
 
   return {
@@ -61,11 +61,11 @@ export function useHouseholdActions(): HouseholdActions {
       ),
     leaveHousehold: () =>
       runConfirmed(family.leaveDialog(name), () =>
-        api.request("post", "/api/households/{household_id}/leave", { path }).then(forgetHousehold),
+        api.request("post", "/api/households/{household_id}/leave", { path }).then(clearMembership),
       ),
     deleteHousehold: () =>
       runConfirmed(family.deleteDialog(name), () =>
-        api.request("delete", "/api/households/{household_id}", { path }).then(forgetHousehold),
+        api.request("delete", "/api/households/{household_id}", { path }).then(clearMembership),
       ),
   };
 }

@@ -27,12 +27,20 @@ interface PhotoFieldProps {
   /** A photo id. The photo is uploaded once a recipe or card is saved with it. */
   value: string | null;
   onChange: (photoId: string | null) => void;
+  /** Reports that a picked photo is being resized. Saving meanwhile would leave it out. */
+  onBusyChange: (isBusy: boolean) => void;
   /** The text of the empty field. */
   label?: string;
   fit?: "cover" | "contain";
 }
 
-export function PhotoField({ value, onChange, label = strings.add, fit }: PhotoFieldProps): ReactElement {
+export function PhotoField({
+  value,
+  onChange,
+  onBusyChange,
+  label = strings.add,
+  fit,
+}: PhotoFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const services = useServices();
@@ -43,8 +51,10 @@ export function PhotoField({ value, onChange, label = strings.add, fit }: PhotoF
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
     setIsBusy(true);
+    onBusyChange(true);
     const result = await importPhoto(services, household, source);
     setIsBusy(false);
+    onBusyChange(false);
     setErrorCode(result && "errorCode" in result ? result.errorCode : undefined);
     if (result && "photoId" in result) {
       onChange(result.photoId);

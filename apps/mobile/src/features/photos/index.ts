@@ -1,4 +1,3 @@
 export * from "./Photo";
 export * from "./PhotoField";
 export * from "./photoUploads";
-export { getPhotoCache } from "./PhotoCache";

@@ -1,19 +1,27 @@
 import { ApiError } from "@mantel/api";
-import type { HiddenRecords, SyncState } from "@mantel/sync";
+import { calculateRetryDelay, type HiddenRecords, type SyncState } from "@mantel/sync";
 
+import type { Services } from "../../platform/services";
 import { startHouseholdEffect } from "../background/logic";
 import { type ActiveHousehold, getActiveHousehold, type Runtime, type RuntimeEffect } from "../session/logic";
 
 import { getPhotoCache, getPhotoFileName } from "./PhotoCache";
 
 const TRANSFER_TIMEOUT_MS = 60_000;
-const RETRY_DELAY_MS = { first: 1_000, longest: 120_000 };
 /** The statuses with which the server refuses the photo itself, so that a retry is useless. */
 const REJECTION_STATUSES: (number | null)[] = [409, 413, 422];
 
 /** Cards come first, since they are needed at a till with no signal. */
 function listPhotoIds({ loyalty_card, recipe }: HiddenRecords): string[] {
   return [...loyalty_card.values(), ...recipe.values()].flatMap((record) => record.photo_id ?? []);
+}
+
+/** Counts the photos that a record shows and the server lacks. Before the first download, any may be shown. */
+export async function countUnsentPhotos(services: Services, household: ActiveHousehold): Promise<number> {
+  const uploadIds = await getPhotoCache(services).listUploads(household);
+  const { records, hasReplica } = household.engine.store.getState();
+  const shownIds = listPhotoIds(records);
+  return uploadIds.filter((photoId) => !hasReplica || shownIds.includes(photoId)).length;
 }
 
 /** Returns the photos that Undo, or retrying a rejected change, would show again. */
@@ -35,7 +43,7 @@ function getPhotoUrl({ householdId }: ActiveHousehold, photoId: string): string 
 export function startPhotoUploads(runtime: Runtime): RuntimeEffect {
   const cache = getPhotoCache(runtime.services);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = RETRY_DELAY_MS.first;
+  let failureCount = 0;
   let previousTransferIds = "";
   let isStopped = false;
 
@@ -97,7 +105,7 @@ export function startPhotoUploads(runtime: Runtime): RuntimeEffect {
     const transferIds = [...uploads, ...downloads];
     if (transferIds.join() !== previousTransferIds) {
       previousTransferIds = transferIds.join();
-      retryDelayMs = RETRY_DELAY_MS.first;
+      failureCount = 0;
     }
 
     let isComplete = true;
@@ -124,8 +132,10 @@ export function startPhotoUploads(runtime: Runtime): RuntimeEffect {
       clearTimeout(retryTimer);
       await removeUnusedPhotos(household);
       if (!(await transferPhotos(household)) && !isStopped) {
-        retryTimer = setTimeout(() => void effect.flush(), retryDelayMs);
-        retryDelayMs = Math.min(2 * retryDelayMs, RETRY_DELAY_MS.longest);
+        retryTimer = setTimeout(
+          () => void effect.flush(),
+          calculateRetryDelay(++failureCount, Math.random()),
+        );
       }
     },
     async clear() {

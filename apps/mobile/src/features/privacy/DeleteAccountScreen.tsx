@@ -85,7 +85,7 @@ function DeletionForm({ consequence, successors, isOffline, children }: Deletion
   const request = useMutation({
     async mutationFn() {
       // The household keeps what this member added, so unsent edits go first.
-      await household?.engine.sync();
+      await household?.engine.sendPending();
       if (household && successors.length > 0) {
         const path = { household_id: household.householdId };
         await api.request("put", "/api/households/{household_id}/owner", {

@@ -19,7 +19,7 @@ export async function exportHousehold(
   { signal, onProgress }: ExportOptions,
 ): Promise<string> {
   // Otherwise the export would lack this device's latest edits.
-  await engine.sync();
+  await engine.sendPending();
   let job = await api.request("post", "/api/households/{household_id}/exports", {
     path: { household_id: householdId },
   });

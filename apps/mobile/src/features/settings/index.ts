@@ -4,6 +4,8 @@ import { AccountScreen } from "./AccountScreen";
 import { PasswordScreen } from "./PasswordScreen";
 import { SettingsScreen } from "./SettingsScreen";
 
+export { useSignOut } from "./useSignOut";
+
 declare module "../../common/navigation" {
   interface RouteParams {
     Settings: undefined;

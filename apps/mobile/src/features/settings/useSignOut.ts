@@ -1,6 +1,6 @@
 import { useOverlays } from "@mantel/ui";
 
-import { getPhotoCache } from "../photos";
+import { countUnsentPhotos } from "../photos";
 import { useRuntime, useSignedInState } from "../session";
 
 import { strings } from "./strings";
@@ -12,9 +12,8 @@ export function useSignOut(): () => Promise<void> {
   const { confirm } = useOverlays();
   return async () => {
     const state = household?.engine.store.getState();
-    const uploadIds = household ? await getPhotoCache(services).listUploads(household) : [];
-    const unsentCount =
-      uploadIds.length + (state ? state.pendingEntries.length + state.rejectedEntries.length : 0);
+    const photoCount = household ? await countUnsentPhotos(services, household) : 0;
+    const unsentCount = photoCount + (state ? state.pendingEntries.length + state.rejectedEntries.length : 0);
     if (
       unsentCount === 0 ||
       (await confirm({ ...strings.signOut.dialog(unsentCount), isDestructive: true }))
