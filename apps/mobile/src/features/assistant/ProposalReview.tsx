@@ -1,5 +1,5 @@
 import type { Schemas } from "@mantel/api";
-import type { Records } from "@mantel/sync";
+import { invertChanges, type Records } from "@mantel/sync";
 import { Banner, Button, CheckMark, Row, RowGroup, type RowProps, Section, showToast } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
 
@@ -11,7 +11,7 @@ import { useActiveHousehold, useFormatter, useServices, useToday } from "../sess
 import { useMutate, useRecords } from "../sync";
 
 import { findMainList } from "./context";
-import { buildProposalChanges, invertChanges, type Proposal } from "./proposals";
+import { buildProposalChanges, isAlreadyListed, type Proposal } from "./proposals";
 import { strings } from "./strings";
 
 const { review } = strings;
@@ -28,7 +28,9 @@ function describeProposal(
     case "list_item":
       return {
         title: proposal.name,
-        subtitle: findMainList(records)?.name ?? review.newListName,
+        subtitle: isAlreadyListed(proposal, records)
+          ? review.alreadyListed
+          : (findMainList(records)?.name ?? review.newListName),
         value: proposal.quantity ?? undefined,
       };
     case "meal": {
@@ -69,7 +71,9 @@ export function ProposalReview({
   const formatter = useFormatter();
   const { memberId } = useActiveHousehold();
   const { clock, createId } = useServices();
-  const [selected, setSelected] = useState(answer.proposals);
+  const [selected, setSelected] = useState(() =>
+    answer.proposals.filter((proposal) => !isAlreadyListed(proposal, records)),
+  );
 
   function toggleProposal(toggled: Proposal): void {
     setSelected(

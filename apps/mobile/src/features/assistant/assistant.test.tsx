@@ -1,7 +1,8 @@
 import { ApiError } from "@mantel/api";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { TODAY } from "../../../test/records";
+import { pushChanges } from "../../../../../dev/demo/household";
+import { buildChange, TODAY } from "../../../test/records";
 import { press, renderApp, typeText } from "../../../test/renderApp";
 import { setMeal } from "../meals/logic";
 
@@ -60,6 +61,20 @@ test("puts back a replaced meal on Undo", async () => {
   await press("Undo");
 
   expect(serverRecords.listRecords("meal_slot")).toMatchObject([{ content: { free_text: "Soup" } }]);
+});
+
+test("leaves an item that is already on the list unticked", async () => {
+  const proposals = [{ type: "list_item", name: "milk", quantity: "3 l" }];
+  const { household } = await openAssistant({ answer: () => ({ message: "Here you go.", proposals }) });
+  await act(() =>
+    pushChanges(household.ben, [
+      buildChange("list_item", { list_id: household.groceriesListId, name: "Milk" }),
+    ]),
+  );
+
+  await sendRequest();
+
+  expect(await screen.findByRole("checkbox", { name: /Already on the list/ })).not.toBeChecked();
 });
 
 test("keeps the request when the model fails", async () => {

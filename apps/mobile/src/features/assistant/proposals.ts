@@ -1,10 +1,10 @@
 import type { Change, Schedule, Schemas } from "@mantel/api";
-import { createRecord, deleteRecord, type Records } from "@mantel/sync";
+import { createRecord, type Records } from "@mantel/sync";
 
 import { addDays, formatWallClock, HOUR_MS, parseWallClock } from "../../common/dates";
 import { foldText } from "../../common/text";
-import { createShoppingList, planAddition } from "../lists/logic";
-import { setMeal } from "../meals/logic";
+import { createShoppingList, getListRows, getNameKey } from "../lists/logic";
+import { addIngredients, setMeal } from "../meals/logic";
 
 import { findMainList } from "./context";
 import { strings } from "./strings";
@@ -30,11 +30,17 @@ function buildSchedule({ date, start_time, end_time }: Schemas["EventProposal"],
   return { all_day: false, start, end, time_zone: timeZone, recurrence_rule: null };
 }
 
+/** Such a proposal starts unticked. If the user ticks it, its quantity adds to the open row's. */
+export function isAlreadyListed(proposal: Proposal, records: Records): boolean {
+  const { open } = getListRows(records.list_item, findMainList(records)?.id ?? "");
+  return proposal.type === "list_item" && open.some(({ nameKey }) => nameKey === getNameKey(proposal.name));
+}
+
 function buildListChanges(items: Schemas["ListItemProposal"][], context: ProposalContext): Change[] {
   const existingList = findMainList(context.records);
   const listId = existingList?.id ?? context.createId();
   const newList = createShoppingList(listId, strings.review.newListName);
-  const itemChanges = planAddition(listId, items, context).changes;
+  const itemChanges = addIngredients(listId, items, context);
   return existingList || items.length === 0 ? itemChanges : [newList, ...itemChanges];
 }
 
@@ -92,13 +98,4 @@ export function buildProposalChanges(proposals: readonly Proposal[], context: Pr
       .filter((proposal) => proposal.type !== "list_item")
       .map((proposal) => buildChange(proposal, context)),
   ];
-}
-
-/** Returns the changes that put every record that `changes` touches back as it is in `records`. */
-export function invertChanges(changes: readonly Change[], records: Records): Change[] {
-  return changes.map((change) => {
-    const previous: Record<string, unknown> | undefined = records[change.type].get(change.id);
-    const fields = Object.fromEntries(Object.keys(change.fields).map((name) => [name, previous?.[name]]));
-    return previous ? ({ type: change.type, id: change.id, fields } as Change) : deleteRecord(change);
-  });
 }

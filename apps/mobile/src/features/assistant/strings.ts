@@ -70,6 +70,7 @@ export const strings = {
     allDay: "All day",
     slots: { lunch: "Lunch", dinner: "Dinner" },
     replaces: (name: string) => `replaces ${name}`,
+    alreadyListed: "Already on the list",
     newListName: "Groceries",
   },
   errors: {

@@ -35,7 +35,7 @@ import { SuggestionChips } from "./SuggestionChips";
 const NOTICE_MS = 7_000;
 const { addBar } = strings;
 
-/** Shown in the bar rather than as a toast, which the keyboard would cover. */
+/** Shown in the bar rather than as a toast, which would cover the rows just added. */
 interface Notice {
   text: string;
   action?: { label: string; changes: Addition["changes"] };

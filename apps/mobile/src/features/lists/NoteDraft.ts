@@ -28,6 +28,7 @@ export class NoteDraft {
   /** The typed texts, which the screen shows in place of the record's. */
   readonly store = createStore<NoteTexts>(() => ({}));
   private readonly unsavedFields = new Set<NoteField>();
+  private savedValues?: Record<NoteField, string | null>;
   private saveTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -52,6 +53,23 @@ export class NoteDraft {
     }
   }
 
+  /** Drops a saved text once another member changes that field, or the next keystroke would undo their edit. */
+  followRemoteEdits(): () => void {
+    return this.engine.store.subscribe(({ records }) => {
+      const note = records.list.get(this.noteId);
+      for (const field of ["name", "body"] as const) {
+        if (
+          note &&
+          this.savedValues &&
+          note[field] !== this.savedValues[field] &&
+          !this.unsavedFields.has(field)
+        ) {
+          this.store.setState({ [field]: undefined });
+        }
+      }
+    });
+  }
+
   save(): void {
     clearTimeout(this.saveTimer);
     this.saveTimer = undefined;
@@ -69,6 +87,7 @@ export class NoteDraft {
     const typedName =
       fields.includes("name") || texts.name?.trim() === "" ? cleanLine(texts.name ?? "") : note?.name;
     const name = typedName || deriveName(body ?? "");
+    this.savedValues = { name, body };
     if (note) {
       this.engine.mutate([
         updateRecord(note, { name, body }),

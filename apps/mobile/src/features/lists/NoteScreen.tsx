@@ -1,14 +1,24 @@
 import { radii, spacing } from "@mantel/theme";
-import { createStyles, Divider, FieldError, IconButton, Inline, Input, useOverlays } from "@mantel/ui";
+import {
+  Button,
+  createStyles,
+  Divider,
+  FieldError,
+  IconButton,
+  Inline,
+  Input,
+  useOverlays,
+} from "@mantel/ui";
 import { usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useEffect, useRef, useState } from "react";
-import { type TextInput, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Keyboard, type TextInput, View } from "react-native";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import type { ScreenProps } from "../../common/navigation";
 import { DeletedScreen, StackScreen } from "../../common/StackScreen";
+import { commonStrings } from "../../common/strings";
 import { useActiveHousehold, useServices } from "../session";
 import { LastChange, SyncStatus, useDeleteWithUndo, useRecord, useSyncState } from "../sync";
 
@@ -29,6 +39,8 @@ function NoteEditor({ route, navigation }: ScreenProps<"Note">): ReactElement {
   const { confirm } = useOverlays();
   const deleteWithUndo = useDeleteWithUndo();
   const buildPinItem = usePinMenuItem();
+  // iOS has no other way to put the keyboard away in a multi-line input.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const bodyRef = useRef<TextInput>(null);
   const [draft] = useState(() => new NoteDraft(engine, listId ?? createId(), !listId));
   const texts = useStore(draft.store);
@@ -43,6 +55,8 @@ function NoteEditor({ route, navigation }: ScreenProps<"Note">): ReactElement {
       draft.save();
     };
   }, [draft, lifecycle]);
+
+  useEffect(() => draft.followRemoteEdits(), [draft]);
 
   usePreventRemove(Boolean(errors.name ?? errors.body), async ({ data }) => {
     if (await confirm({ ...strings.note.tooLong, isDestructive: true })) {
@@ -70,7 +84,9 @@ function NoteEditor({ route, navigation }: ScreenProps<"Note">): ReactElement {
         footer={note ? <LastChange record={note} /> : <View />}
         subtitle={strings.note.saved}
         actions={
-          pinItem ? (
+          isKeyboardVisible ? (
+            <Button isCompact label={commonStrings.done} onPress={Keyboard.dismiss} />
+          ) : pinItem ? (
             <>
               <IconButton
                 icon={pinItem.icon ?? "bookmark-outline"}

@@ -53,7 +53,9 @@ export function ProductScannerScreen({ route, navigation }: ScreenProps<"Product
     ]);
     Keyboard.dismiss();
     setProduct(undefined);
-    const title = openRow ? strings.addBar.duplicate(openRow.name) : scanner.added(entry.name);
+    const describeDuplicate = (name: string): string =>
+      entry.quantity ? scanner.quantityChanged(name, entry.quantity) : strings.addBar.duplicate(name);
+    const title = openRow ? describeDuplicate(openRow.name) : scanner.added(entry.name);
     showResult({ tone: "secondary", icon: "checkmark-circle", title, message: scanner.scanNext });
   }
 

@@ -13,7 +13,7 @@ function formatNumber(value: number, metric: Unit["metric"]): string {
 }
 
 /** Returns "3", "1.5 kg", "1½ cups", "2–3" or "2 × 400 g tins". */
-export function formatAmount({ quantity, unit, minimum }: Amount): string {
+export function formatQuantity({ quantity, unit, minimum }: Amount): string {
   const number = [minimum, quantity]
     .flatMap((value) => (value === undefined ? [] : formatNumber(value, findUnit(unit)?.metric)))
     .join("–");
@@ -49,7 +49,7 @@ export function formatTotal(amounts: readonly Amount[]): string {
     const key = findUnit(amount.unit)?.metric?.base ?? amount.unit;
     groups.set(key, [...(groups.get(key) ?? []), amount]);
   }
-  return [...groups.values()].map(sumCompatibleAmounts).map(formatAmount).join(" + ");
+  return [...groups.values()].map(sumCompatibleAmounts).map(formatQuantity).join(" + ");
 }
 
 /** Combines the quantities of items with the same name. Text that is no amount stays as typed. */

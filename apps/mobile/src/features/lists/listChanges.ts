@@ -1,7 +1,7 @@
 import { type Change, limits } from "@mantel/api";
 import { createRecord, deleteRecord, deriveId, type Records, updateRecord } from "@mantel/sync";
 
-import { combineQuantities, formatAmount } from "./amounts";
+import { combineQuantities, formatQuantity } from "./amounts";
 import { getListRows, groupByKey, type ListRow } from "./listRows";
 import { getNameKey, parseLine } from "./parseLine";
 
@@ -39,7 +39,7 @@ export function parseListEntries(text: string): ListEntry[] {
   return splitLines(text)
     .map(parseLine)
     .filter(({ name }) => /[^-–—*\s]/.test(name))
-    .map(({ name, amount }) => ({ name: capitalizeName(name), quantity: amount && formatAmount(amount) }));
+    .map(({ name, amount }) => ({ name: capitalizeName(name), quantity: amount && formatQuantity(amount) }));
 }
 
 /** Returns a change that creates an open item, whatever the list already holds. */

@@ -72,7 +72,7 @@ test("Undo brings back the cleared items", async () => {
   expect(screen.getByRole("checkbox", { name: "Milk" })).toBeChecked();
 });
 
-test("a cleared item is suggested, and takes the typed quantity", async () => {
+test("a suggestion takes the typed quantity", async () => {
   await openGroceries([{ checked: true }]);
   await press("Clear ticked items");
 
@@ -95,7 +95,7 @@ test("checking one item of 500 renders none of the rows that stay on screen", as
   expect(getRenderedTitles().filter((title) => previousLabels.includes(title))).toEqual([]);
 });
 
-test("a new list opens, and can be renamed", async () => {
+test("renames a list", async () => {
   await renderApp();
   await press("Lists", "tab");
   await press("New list or note");

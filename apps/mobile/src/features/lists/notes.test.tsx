@@ -56,6 +56,18 @@ test("another member's edit reaches only the field that is not being typed in", 
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Boiler");
 });
 
+test("another member's later edit replaces a text that is already saved", async () => {
+  const { serverRecords, fakes } = await openNote();
+  typeText("Note", "Blue");
+  act(() => fakes.lifecycle.setActive(false));
+  await settle();
+
+  await act(async () => serverRecords.writeFields("list", note.id, { body: "Blue and green" }));
+  await settle();
+
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("Blue and green");
+});
+
 test("a note that is deleted during typing is restored with the typed text", async () => {
   const { household } = await openNote();
   typeText("Note", "Blue");

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { combineQuantities, formatAmount } from "./amounts";
+import { combineQuantities, formatQuantity } from "./amounts";
 import { parseListEntries } from "./listChanges";
 import { getNameKey, parseAmount } from "./parseLine";
 
@@ -81,7 +81,7 @@ test("reads back any amount that it formats", () => {
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 8000 }), unit, (eighths, unit) => {
       const amount = { quantity: eighths / 8, unit };
-      expect(parseAmount(formatAmount(amount))).toEqual({
+      expect(parseAmount(formatQuantity(amount))).toEqual({
         quantity: expect.closeTo(amount.quantity, 1),
         unit,
       });
@@ -117,4 +117,8 @@ test("never loses the name or invents a quantity that is not a number", () => {
     }),
     { seed: 1, numRuns: 2000 },
   );
+});
+
+test("keeps pepper and peppers apart", () => {
+  expect(getNameKey("Pepper")).not.toBe(getNameKey("peppers"));
 });

@@ -129,9 +129,16 @@ export function parseLine(line: string): ParsedLine {
   );
 }
 
+// Plurals that name another product than their singular: peppers are a vegetable, and pepper is a spice.
+const DISTINCT_PLURALS = ["peppers", "greens", "glasses"];
+
 /** Returns a key that is equal for names that differ only in case, accents, hyphens or an English plural. */
 export function getNameKey(name: string): string {
-  return foldText(cleanLine(name.replace(/-/g, " ")))
+  const text = foldText(cleanLine(name.replace(/-/g, " ")));
+  if (DISTINCT_PLURALS.includes(text)) {
+    return text;
+  }
+  return text
     .replace(/(lea|loa|hal)ves$/, "$1f")
     .replace(/(..[^s])s$/, "$1")
     .replace(/(.o|.i|ch|sh|ss|x)e$/, "$1")

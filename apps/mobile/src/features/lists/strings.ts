@@ -70,6 +70,8 @@ export const strings = {
     name: "Product name",
     add: "Add to list",
     added: (name: string) => `${name} added`,
+    quantityChanged: (name: string, quantity: string) =>
+      `${name} was on the list. Its quantity is now ${quantity}.`,
     scanNext: "Scan the next one, or tap Done.",
   },
   note: {
