@@ -1,23 +1,19 @@
 import { getErrorCode } from "@mantel/api";
 import { Button, EmptyState, Screen, Stack } from "@mantel/ui";
-import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useEffect } from "react";
 
 import { commonStrings, describeError } from "../../common/strings";
-import { useRuntime } from "../session";
 
 import { strings } from "./strings";
+import { useSignIn } from "./useSignIn";
 
 /** Signs in with the token of a mailed link. */
 export function LinkSignInScreen({ token, onClose }: { token: string; onClose: () => void }): ReactElement {
-  const { sessions } = useRuntime();
-  const { mutate: signIn, error } = useMutation({
-    mutationFn: async () =>
-      sessions.signIn(
-        await sessions.anonymousApi.request("post", "/api/auth/links/consume", { body: { token } }),
-      ),
-    onSuccess: onClose,
-  });
+  const { mutate: signIn, error } = useSignIn(
+    { token },
+    (api, body) => api.request("post", "/api/auth/links/consume", { body }),
+    onClose,
+  );
   useEffect(() => signIn(), [signIn]);
   const { pending, expired, failedTitle, backToSignIn } = strings.link;
 

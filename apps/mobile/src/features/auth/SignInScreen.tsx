@@ -1,10 +1,8 @@
 import { Banner, Button, FieldError, Inline, Screen, ShelfDrawing, Stack, Text } from "@mantel/ui";
-import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 
 import { describeError } from "../../common/strings";
-import { useRuntime } from "../session";
 
 import { checkEmail, describeEmailError } from "./credentials";
 import { EmailField } from "./EmailField";
@@ -12,23 +10,20 @@ import { PasswordField } from "./PasswordField";
 import type { AuthScreenProps } from "./routes";
 import { strings } from "./strings";
 import { useLinkRequest } from "./useLinkRequest";
+import { useSignIn } from "./useSignIn";
 
 export function SignInScreen({
   navigation,
   wasRevoked,
 }: AuthScreenProps<"SignIn"> & { wasRevoked: boolean }): ReactElement {
-  const { sessions } = useRuntime();
   const passwordRef = useRef<TextInput>(null);
   const [email, setEmail] = useState("");
   const [password, setPassword] = useState("");
   const [attempt, setAttempt] = useState<"password" | "link" | null>(null);
   const linkRequest = useLinkRequest();
-  const signInRequest = useMutation({
-    mutationFn: async () =>
-      sessions.signIn(
-        await sessions.anonymousApi.request("post", "/api/auth/sign-in", { body: { email, password } }),
-      ),
-  });
+  const signInRequest = useSignIn({ email, password }, (api, body) =>
+    api.request("post", "/api/auth/sign-in", { body }),
+  );
 
   const serverError = attempt === "link" ? linkRequest.error : signInRequest.error;
   const emailError = attempt ? (checkEmail(email) ?? describeEmailError(serverError)) : undefined;

@@ -1,30 +1,25 @@
 import { Button, FieldError, Stack, Text } from "@mantel/ui";
-import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useRef } from "react";
 import type { TextInput } from "react-native";
 
 import { StackScreen } from "../../common/StackScreen";
 import { describeError } from "../../common/strings";
 import { useForm } from "../../common/useEditor";
-import { useRuntime } from "../session";
 
 import { checkEmail, checkNewPassword, describeEmailError } from "./credentials";
 import { EmailField } from "./EmailField";
 import { PasswordField } from "./PasswordField";
 import type { AuthScreenProps } from "./routes";
 import { strings } from "./strings";
+import { useSignIn } from "./useSignIn";
 
 export function SignUpScreen({ route }: AuthScreenProps<"SignUp">): ReactElement {
-  const { sessions } = useRuntime();
   const passwordRef = useRef<TextInput>(null);
   const { draft, update, errors, validate } = useForm(
     () => ({ email: route.params.email, password: "" }),
     ({ email, password }) => ({ email: checkEmail(email), password: checkNewPassword(password) }),
   );
-  const request = useMutation({
-    mutationFn: async () =>
-      sessions.signIn(await sessions.anonymousApi.request("post", "/api/auth/sign-up", { body: draft })),
-  });
+  const request = useSignIn(draft, (api, body) => api.request("post", "/api/auth/sign-up", { body }));
   const serverEmailError = describeEmailError(request.error);
 
   function signUp(): void {

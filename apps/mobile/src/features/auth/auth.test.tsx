@@ -1,3 +1,4 @@
+import { ApiError } from "@mantel/api";
 import { act, screen } from "@testing-library/react-native";
 
 import { press, renderApp, typeText } from "../../../test/renderApp";
@@ -20,7 +21,11 @@ test("leads from sign-up to household setup", async () => {
 test.each([
   ["cleo@example", "correct horse", "That doesn’t look like an e-mail address. Check it for typos."],
   ["cleo@example.com", "short", "Use at least 8 characters."],
-  ["cleo@example.com", "é".repeat(40), "That’s too long. Use up to 72 characters; accents and emoji count as more."],
+  [
+    "cleo@example.com",
+    "é".repeat(40),
+    "That’s too long. Use up to 72 characters; accents and emoji count as more.",
+  ],
 ])("explains why it refuses %s with %s", async (email, password, message) => {
   await renderApp({ user: null });
 
@@ -45,13 +50,32 @@ test("says that the server cannot be reached when offline", async () => {
   typeText("Password", "correct horse");
   await press("Sign in");
 
-  expect(await screen.findByText("Can’t reach Mantel. Check your connection and try again.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Can’t reach Mantel. Check your connection and try again."),
+  ).toBeOnTheScreen();
 });
 
 test("signs in from a link that launches the app", async () => {
   const prepare = ({ server, household }) => server.signInLinks.set("token", household.ana.email);
 
   await renderApp({ user: null, initialUrl: "mantel://sign-in?token=token", prepare });
+
+  expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
+});
+
+test("retries a link whose account request failed, though the link is used", async () => {
+  let isAccountReachable = false;
+  function prepare({ server, household }) {
+    server.signInLinks.set("token", household.ana.email);
+    server.addRoute("get", "/api/account", () =>
+      isAccountReachable ? household.ana.account : Promise.reject(new ApiError("network_error", null)),
+    );
+  }
+  await renderApp({ user: null, initialUrl: "mantel://sign-in?token=token", prepare });
+  await screen.findByText("Couldn’t sign you in");
+
+  isAccountReachable = true;
+  await press("Try again");
 
   expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
 });
