@@ -1,5 +1,6 @@
 import { spacing } from "@mantel/theme";
 import {
+  DeleteRow,
   ChipGroup,
   FieldError,
   Icon,
@@ -7,7 +8,6 @@ import {
   Inline,
   Input,
   type InputProps,
-  Row,
   RowGroup,
   Section,
   TitleField,
@@ -122,10 +122,8 @@ function EventEditor({ original, preset = {} }: EventEditorProps): ReactElement 
       <RowGroup>
         <InviteRow hint={strings.guests.saveFirstHint} onPress={() => save({ isInviting: true })} />
         {original && current ? (
-          <Row
-            icon="trash-outline"
-            title={strings.delete.label}
-            titleColor="danger"
+          <DeleteRow
+            label={strings.delete.label}
             onPress={() => deleteEvent(original, () => close(isAboveDetail() ? 2 : 1))}
           />
         ) : null}

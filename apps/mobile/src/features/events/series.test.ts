@@ -111,6 +111,15 @@ describe.each(["occurrence", "following"])("two offline edits with the scope %s"
 });
 
 describe("editing this and following", () => {
+  test("deletes the old series if none of its occurrences remains", () => {
+    const household = createHousehold(BERLIN);
+    household.delete("03-02", "occurrence");
+
+    household.edit("03-09", "following", { title: "Organ" });
+
+    expect([...household.getRecords().event.values()].map(({ title }) => title)).toEqual(["Organ"]);
+  });
+
   test("keeps the total of a COUNT", () => {
     const household = createHousehold(BERLIN, "FREQ=WEEKLY;COUNT=4");
 

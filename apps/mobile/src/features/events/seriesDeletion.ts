@@ -42,7 +42,7 @@ function deleteEvents(events: readonly EventRecord[]): Deletion {
   return { changes: events.map(deleteRecord), undoChanges: events.map(restoreRecord) };
 }
 
-function hasRemainingOccurrence(
+export function hasRemainingOccurrence(
   records: EventRecords,
   series: EventRecord,
   isKept: (date: IsoDate) => boolean,

@@ -1,6 +1,7 @@
 import type { Change, Schedule } from "@mantel/api";
 import {
   createOrMergeRecord,
+  deleteRecord,
   deriveId,
   type EventRecord,
   getChangedFields,
@@ -37,6 +38,7 @@ import {
   type SeriesScope,
   truncateSeries,
 } from "./series";
+import { hasRemainingOccurrence } from "./seriesDeletion";
 
 export interface EventEdit extends OccurrenceReference {
   /** Only what the user changed, so that another member's concurrent edit of other fields stands. */
@@ -208,7 +210,9 @@ export function planEdit(records: EventRecords, edit: EventEdit, scope: SeriesSc
   const fields = changedFields.schedule ? { ...changedFields, schedule } : changedFields;
   const currentSchedule = changedFields.schedule ? schedule : (records.event.get(id)?.schedule ?? schedule);
   return planSeries(records, edit, { id, schedule: currentSchedule, fromDate: edit.date }, [
-    truncateSeries(edit),
+    hasRemainingOccurrence(records, event, (date) => date < edit.date)
+      ? truncateSeries(edit)
+      : deleteRecord(event),
     createOrMergeRecord("event", id, allFields, fields),
   ]);
 }
