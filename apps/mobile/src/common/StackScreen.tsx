@@ -16,6 +16,8 @@ export function StackScreen(props: ScreenProps): ReactElement {
 
 interface EditorScreenProps extends ScreenProps {
   onSave: () => void;
+  /** The draft is not ready to be saved yet. */
+  isBusy?: boolean;
   /** Another member deleted the record while it was being edited. Saving must restore it. */
   isRecordDeleted?: boolean;
 }
@@ -23,6 +25,7 @@ interface EditorScreenProps extends ScreenProps {
 /** A screen with Close and Save in its header, where the keyboard cannot cover them. */
 export function EditorScreen({
   onSave,
+  isBusy,
   isRecordDeleted,
   children,
   ...props
@@ -32,7 +35,7 @@ export function EditorScreen({
     <Screen
       titleVariant="heading"
       leading={<IconButton icon="close" label={commonStrings.close} onPress={() => navigation.goBack()} />}
-      actions={<Button label={commonStrings.save} isCompact onPress={onSave} />}
+      actions={<Button label={commonStrings.save} isCompact isBusy={isBusy} onPress={onSave} />}
       {...props}
     >
       {isRecordDeleted ? (

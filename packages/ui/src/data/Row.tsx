@@ -68,6 +68,10 @@ export function Row(props: RowProps): ReactElement {
   );
 }
 
+export function DeleteRow({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  return <Row icon="trash-outline" title={label} titleColor="danger" onPress={onPress} />;
+}
+
 function RowContent(props: RowProps): ReactElement {
   const { icon, titleColor } = props;
   // A narrow screen or large text leaves no room for a value beside the title.

@@ -1,7 +1,7 @@
 import { limits } from "@mantel/api";
-import { createRecord, type LoyaltyCardRecord, restoreRecord, updateRecord } from "@mantel/sync";
+import { type LoyaltyCardRecord } from "@mantel/sync";
 import { findAccent, getAccentHex } from "@mantel/theme";
-import { AccentPicker, Banner, Chip, ChipGroup, Row, RowGroup, Section, TitleField } from "@mantel/ui";
+import { DeleteRow, AccentPicker, Banner, Chip, ChipGroup, RowGroup, Section, TitleField } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
 
 import type { ScreenProps } from "../../common/navigation";
@@ -11,8 +11,7 @@ import { useEditor } from "../../common/useEditor";
 import { checkRequiredText } from "../../common/validation";
 import { MemberChip, useCurrentMembers } from "../members";
 import { PhotoField } from "../photos";
-import { useServices } from "../session";
-import { useDeleteWithUndo, useMutate, useRecord, useTable } from "../sync";
+import { useDeleteWithUndo, useRecordSaver, useRecord, useTable } from "../sync";
 
 import type { CardCode } from "./bars";
 import { suggestAccent } from "./cardLists";
@@ -30,10 +29,10 @@ export function CardEditorScreen({ route }: ScreenProps<"CardEditor">): ReactEle
 }
 
 function CardEditor({ original }: { original: LoyaltyCardRecord | undefined }): ReactElement {
-  const { createId } = useServices();
   const members = useCurrentMembers();
   const cards = useTable("loyalty_card");
-  const mutate = useMutate();
+  const [isPhotoBusy, setIsPhotoBusy] = useState(false);
+  const saveRecord = useRecordSaver("loyalty_card");
   const deleteWithUndo = useDeleteWithUndo();
   const [scanState, setScanState] = useState<"idle" | "scanning" | "unsupported">("idle");
   const { draft, update, errors, validate, close } = useEditor(
@@ -67,11 +66,7 @@ function CardEditor({ original }: { original: LoyaltyCardRecord | undefined }): 
       return;
     }
     const fields = { ...draft, store_name: cleanLine(draft.store_name), code: code ?? null };
-    mutate(
-      original
-        ? [updateRecord(original, fields), ...(isRecordDeleted ? [restoreRecord(original)] : [])]
-        : [createRecord("loyalty_card", createId(), fields)],
-    );
+    saveRecord(original, fields);
     close();
   }
 
@@ -81,6 +76,7 @@ function CardEditor({ original }: { original: LoyaltyCardRecord | undefined }): 
   const isUnsupported = scanState === "unsupported";
   const photoField = (
     <PhotoField
+      onBusyChange={setIsPhotoBusy}
       label={editor.photo}
       fit="contain"
       value={draft.photo_id}
@@ -90,6 +86,7 @@ function CardEditor({ original }: { original: LoyaltyCardRecord | undefined }): 
 
   return (
     <EditorScreen
+      isBusy={isPhotoBusy}
       title={original ? editor.editTitle : editor.newTitle}
       onSave={saveCard}
       isRecordDeleted={isRecordDeleted}
@@ -142,10 +139,8 @@ function CardEditor({ original }: { original: LoyaltyCardRecord | undefined }): 
       {isUnsupported ? null : photoField}
       {original ? (
         <RowGroup>
-          <Row
-            icon="trash-outline"
-            title={editor.delete}
-            titleColor="danger"
+          <DeleteRow
+            label={editor.delete}
             onPress={() => {
               // Also closes the checkout view, from which an existing card is edited.
               close(2);

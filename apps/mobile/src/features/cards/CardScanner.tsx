@@ -18,7 +18,9 @@ interface CardScannerProps {
 export function CardScanner({ onScan, onClose }: CardScannerProps): ReactElement {
   const { haptics } = useServices();
   useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
+    if (Platform.OS !== "android") {
+      return undefined;
+    }
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       onClose();
       return true;

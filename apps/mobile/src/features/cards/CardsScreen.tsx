@@ -82,7 +82,9 @@ export function CardsScreen({ navigation }: ScreenProps<"Cards">): ReactElement 
 }
 
 function getCardIcon({ code }: LoyaltyCardRecord): IconName {
-  if (!code) return "image-outline";
+  if (!code) {
+    return "image-outline";
+  }
   return code.format === "qr" ? "qr-code-outline" : "barcode-outline";
 }
 

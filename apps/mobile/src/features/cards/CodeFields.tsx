@@ -55,7 +55,9 @@ export function CodeFields({ value, error, onChange, onScan }: CodeFieldsProps):
   const { showMenu } = useOverlays();
 
   function describeFormat(): string {
-    if (value.format) return strings.formats[value.format];
+    if (value.format) {
+      return strings.formats[value.format];
+    }
     return value.text.trim() === ""
       ? editor.automatic
       : editor.automaticWith(strings.formats[guessFormat(value.text)]);

@@ -31,7 +31,9 @@ test("keeps the saved brightness when a restore fails", async () => {
   const { display, boost } = createBoost();
   jest.spyOn(display, "restoreBrightness").mockRejectedValueOnce(new Error("refused"));
 
-  for (const isEnabled of [true, false, true, false]) await boost.setEnabled(HOLDER, isEnabled);
+  for (const isEnabled of [true, false, true, false]) {
+    await boost.setEnabled(HOLDER, isEnabled);
+  }
 
   expect(display.brightness).toBe(0.4);
 });

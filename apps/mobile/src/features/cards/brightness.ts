@@ -1,7 +1,7 @@
 import type { Display } from "../../platform/display";
 
 export interface BrightnessBoost {
-  /** Turns maximum brightness and keep-awake on or off for `holder`. They stay on while any holder wants them. */
+  /** Turns maximum brightness and keep-awake on or off for `holder`. They stay on while any holder has them enabled. */
   setEnabled: (holder: object, isEnabled: boolean) => Promise<void>;
 }
 
@@ -24,8 +24,11 @@ export function createBrightnessBoost(display: Display, onError: (error: Error) 
 
   return {
     setEnabled(holder, isEnabled) {
-      if (isEnabled) holders.add(holder);
-      else holders.delete(holder);
+      if (isEnabled) {
+        holders.add(holder);
+      } else {
+        holders.delete(holder);
+      }
       queue = queue
         .then(applyBrightness)
         .catch(onError)

@@ -16,6 +16,8 @@ export function createCodeInput(code: CardCode | null): CodeInput {
 
 /** Returns null for blank input. */
 export function readCodeInput({ text, format, exactCode }: CodeInput): CodeResult | null {
-  if (exactCode?.value === text && exactCode.format === format) return { code: exactCode };
+  if (exactCode?.value === text && exactCode.format === format) {
+    return { code: exactCode };
+  }
   return text.trim() === "" ? null : parseTypedCode(text, format ?? guessFormat(text));
 }

@@ -46,7 +46,9 @@ const GS1_PREFIX = "]C1";
 
 /** Adds what scanners and printed numbers leave out of the symbol: UPC-A's zero, and Codabar's start and stop. */
 function completeValue(value: string, format: CodeFormat): string {
-  if (format === "ean13" && /^\d{12}$/.test(value)) return `0${value}`;
+  if (format === "ean13" && /^\d{12}$/.test(value)) {
+    return `0${value}`;
+  }
   return format === "codabar" && /^[^A-D]+$/.test(value) ? `A${value}B` : value;
 }
 
@@ -64,7 +66,9 @@ function checkStructure(value: string, format: LinearFormat): string | undefined
     case "ean8":
       return value.length === 8 ? checkGtin(value) : errors.digitCount(name, "8", value.length);
     case "upc_e":
-      if (value.length !== 8) return errors.digitCount(name, "8", value.length);
+      if (value.length !== 8) {
+        return errors.digitCount(name, "8", value.length);
+      }
       return /^[01]/.test(value) ? checkGtin(expandUpcE(value)) : errors.upcEPrefix;
     case "itf":
       return value.length % 2 === 0 ? undefined : errors.oddLength(value.length);
@@ -78,13 +82,17 @@ function checkStructure(value: string, format: LinearFormat): string | undefined
 function checkLinearCode(value: string, format: LinearFormat): string | undefined {
   const name = strings.formats[format];
   const invalidCharacter = INVALID_CHARACTERS[format].exec(value)?.[0];
-  if (invalidCharacter) return errors.character(name, invalidCharacter);
+  if (invalidCharacter) {
+    return errors.character(name, invalidCharacter);
+  }
   const isTooWide = (): boolean => (encodeModules(value, format)?.length ?? Infinity) > MAX_MODULE_COUNT;
   return checkStructure(value, format) ?? (isTooWide() ? errors.tooWide(name) : undefined);
 }
 
 function buildCode(rawValue: string, format: CodeFormat): CodeResult {
-  if (rawValue === "") return { error: strings.editor.codeRequired };
+  if (rawValue === "") {
+    return { error: strings.editor.codeRequired };
+  }
   const value = completeValue(rawValue, format);
   const error =
     checkLength(value, limits.CardCode.value) ??
@@ -112,10 +120,16 @@ function cleanTypedValue(text: string, format: CodeFormat): string {
 /** Returns the likeliest format of typed text. It ignores the check digit, so that a typo is reported. */
 export function guessFormat(text: string): CodeFormat {
   const digits = cleanTypedValue(text, "ean13");
-  if (/^\d{12,13}$/.test(digits)) return "ean13";
-  if (/^\d{8}$/.test(digits)) return "ean8";
+  if (/^\d{12,13}$/.test(digits)) {
+    return "ean13";
+  }
+  if (/^\d{8}$/.test(digits)) {
+    return "ean8";
+  }
   const value = cleanTypedValue(text, "code128");
-  if (/^[A-D]\d{12,}[A-D]$/.test(value)) return "codabar";
+  if (/^[A-D]\d{12,}[A-D]$/.test(value)) {
+    return "codabar";
+  }
   return value.includes("://") || buildCode(value, "code128").error ? "qr" : "code128";
 }
 
@@ -127,12 +141,16 @@ export function parseTypedCode(text: string, format: CodeFormat): CodeResult {
 /** Returns the code exactly as scanned, or null if it cannot be drawn in the same format. */
 export function parseScannedCode({ type, value }: Barcode): CardCode | null {
   const format = FORMATS_BY_SCAN_TYPE[type];
-  if (!format || value.includes("\0") || (format === "code128" && value.startsWith(GS1_PREFIX))) return null;
+  if (!format || value.includes("\0") || (format === "code128" && value.startsWith(GS1_PREFIX))) {
+    return null;
+  }
   return buildCode(value, format).code ?? null;
 }
 
 /** Groups a number for reading aloud. */
 export function formatCodeValue({ value, format }: CardCode): string {
-  if (format === "ean13") return value.replace(/^(\d)(\d{6})(\d{6})$/, "$1 $2 $3");
+  if (format === "ean13") {
+    return value.replace(/^(\d)(\d{6})(\d{6})$/, "$1 $2 $3");
+  }
   return /^\d{8,}$/.test(value) ? value.replace(/\d{4}(?=\d)/g, "$& ") : value;
 }

@@ -1,4 +1,4 @@
-import { IconButton, IconTile, Row, RowGroup, Section, Stack, Text } from "@mantel/ui";
+import { DeleteRow, IconButton, IconTile, Row, RowGroup, Section, Stack, Text } from "@mantel/ui";
 import type { ReactElement } from "react";
 
 import type { ScreenProps } from "../../common/navigation";
@@ -75,10 +75,8 @@ export function ExpenseDetailScreen({ navigation, route }: ScreenProps<"ExpenseD
         </RowGroup>
       </Section>
       <RowGroup>
-        <Row
-          icon="trash-outline"
-          title={strings.editor.delete}
-          titleColor="danger"
+        <DeleteRow
+          label={strings.editor.delete}
           onPress={() => {
             navigation.goBack();
             deleteWithUndo([expense], strings.deleted(title));

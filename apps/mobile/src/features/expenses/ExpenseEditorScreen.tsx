@@ -1,5 +1,5 @@
 import { limits } from "@mantel/api";
-import { createRecord, type ExpenseRecord, restoreRecord, updateRecord } from "@mantel/sync";
+import { type ExpenseRecord } from "@mantel/sync";
 import { ChipGroup, Row, RowGroup, Section, TextField, useOverlays } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
 
@@ -9,8 +9,8 @@ import { cleanLine } from "../../common/text";
 import { useEditor } from "../../common/useEditor";
 import { checkLength } from "../../common/validation";
 import { findMembers, MemberChip, useCurrentMembers } from "../members";
-import { DateChip, useActiveHousehold, useServices, useToday } from "../session";
-import { useMutate, useRecord, useRecords } from "../sync";
+import { DateChip, useActiveHousehold, useToday } from "../session";
+import { useRecordSaver, useRecord, useRecords } from "../sync";
 
 import { AmountField } from "./AmountField";
 import { checkAmount, formatAmountInput, parseAmountCents } from "./amounts";
@@ -30,10 +30,9 @@ export function ExpenseEditorScreen({ route }: ScreenProps<"ExpenseEditor">): Re
 }
 
 function ExpenseEditor({ original }: { original: ExpenseRecord | undefined }): ReactElement {
-  const { createId } = useServices();
   const { memberId } = useActiveHousehold();
   const records = useRecords();
-  const mutate = useMutate();
+  const saveRecord = useRecordSaver("expense");
   const today = useToday();
   const householdCurrency = useCurrency();
   const currency = original?.currency ?? householdCurrency;
@@ -72,11 +71,7 @@ function ExpenseEditor({ original }: { original: ExpenseRecord | undefined }): R
       plan_id: split.planId,
       weights: split.weights,
     };
-    mutate(
-      original
-        ? [updateRecord(original, fields), ...(isDeleted ? [restoreRecord(original)] : [])]
-        : [createRecord("expense", createId(), fields)],
-    );
+    saveRecord(original, fields);
     close();
   }
 

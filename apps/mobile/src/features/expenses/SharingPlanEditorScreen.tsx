@@ -1,6 +1,5 @@
 import { limits } from "@mantel/api";
-import { createRecord, restoreRecord, updateRecord } from "@mantel/sync";
-import { Banner, Field, Row, RowGroup, TextField, TitleField } from "@mantel/ui";
+import { DeleteRow, Banner, Field, Row, RowGroup, TextField, TitleField } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,8 +9,7 @@ import { cleanLine, joinNames } from "../../common/text";
 import { useEditor } from "../../common/useEditor";
 import { checkRequiredText } from "../../common/validation";
 import { MemberAvatar, useCurrentMembers } from "../members";
-import { useServices } from "../session";
-import { useDeleteWithUndo, useMutate, useRecord, useTable } from "../sync";
+import { useDeleteWithUndo, useRecordSaver, useRecord, useTable } from "../sync";
 
 import { formatPercentage, sumWeights, type Weights } from "./balances";
 import { createEqualSplit, listRemovedMembers } from "./splits";
@@ -40,8 +38,7 @@ function checkWeights(texts: WeightTexts): string | undefined {
 }
 
 export function SharingPlanEditorScreen({ route }: ScreenProps<"SharingPlanEditor">): ReactElement {
-  const { createId } = useServices();
-  const mutate = useMutate();
+  const saveRecord = useRecordSaver("sharing_plan");
   const deleteWithUndo = useDeleteWithUndo();
   const memberTable = useTable("member");
   const members = useCurrentMembers();
@@ -64,11 +61,7 @@ export function SharingPlanEditorScreen({ route }: ScreenProps<"SharingPlanEdito
   function savePlan(): void {
     if (validate()) {
       const fields = { name: cleanLine(draft.name), weights };
-      mutate(
-        original
-          ? [updateRecord(original, fields), ...(current ? [] : [restoreRecord(original)])]
-          : [createRecord("sharing_plan", createId(), fields)],
-      );
+      saveRecord(original, fields);
       close();
     }
   }
@@ -117,10 +110,8 @@ export function SharingPlanEditorScreen({ route }: ScreenProps<"SharingPlanEdito
       </Field>
       {original ? (
         <RowGroup>
-          <Row
-            icon="trash-outline"
-            title={labels.delete}
-            titleColor="danger"
+          <DeleteRow
+            label={labels.delete}
             onPress={() => {
               close();
               deleteWithUndo([original], strings.deleted(original.name));

@@ -1,6 +1,6 @@
 import { limits } from "@mantel/api";
-import { createRecord, type InventoryItemRecord, restoreRecord, updateRecord } from "@mantel/sync";
-import { Row, RowGroup, SegmentedControl, TitleField } from "@mantel/ui";
+import { type InventoryItemRecord } from "@mantel/sync";
+import { DeleteRow, RowGroup, SegmentedControl, TitleField } from "@mantel/ui";
 import { type ReactElement, useEffect, useState } from "react";
 
 import type { ScreenProps } from "../../common/navigation";
@@ -8,8 +8,8 @@ import { DeletedScreen, EditorScreen } from "../../common/StackScreen";
 import { cleanLine } from "../../common/text";
 import { useEditor } from "../../common/useEditor";
 import { checkRequiredText } from "../../common/validation";
-import { useFormatter, useServices } from "../session";
-import { useDeleteWithUndo, useMutate, useRecord } from "../sync";
+import { useFormatter } from "../session";
+import { useDeleteWithUndo, useRecordSaver, useRecord } from "../sync";
 
 import { formatExpiry, type StorageLocation } from "./expiry";
 import { ExpiryField, MAX_QUANTITY, parseQuantity, QuantityField } from "./fields";
@@ -42,9 +42,8 @@ function ItemEditor({
   original: InventoryItemRecord | undefined;
   location: StorageLocation;
 }): ReactElement {
-  const { createId } = useServices();
   const formatter = useFormatter();
-  const mutate = useMutate();
+  const saveRecord = useRecordSaver("inventory_item");
   const deleteWithUndo = useDeleteWithUndo();
   const explainPermission = useExplainPermission();
   const current = useRecord("inventory_item", original?.id);
@@ -72,11 +71,7 @@ function ItemEditor({
       quantity: Number(draft.quantity),
       expiry: parseExpiry(draft.expiry, formatter.isMonthFirst).expiry ?? null,
     };
-    mutate(
-      original
-        ? [updateRecord(original, fields), ...(current ? [] : [restoreRecord(original)])]
-        : [createRecord("inventory_item", createId(), fields)],
-    );
+    saveRecord(original, fields);
     close();
     if (fields.storage_location === "medicine" && fields.expiry) {
       void explainPermission();
@@ -115,10 +110,8 @@ function ItemEditor({
       />
       {original ? (
         <RowGroup>
-          <Row
-            icon="trash-outline"
-            title={editor.delete}
-            titleColor="danger"
+          <DeleteRow
+            label={editor.delete}
             onPress={() => {
               close();
               deleteWithUndo([original], strings.removed(original.name));

@@ -18,8 +18,12 @@ export function InventoryTile(): ReactElement {
   const location = listExpiringMedicines(table, today).length > 0 ? "medicine" : "freezer";
 
   function getSummary(): string {
-    if (expiringCount > 0) return strings.tile.expiring(expiringCount);
-    if (expiredCount > 0) return strings.tile.expired(expiredCount);
+    if (expiringCount > 0) {
+      return strings.tile.expiring(expiringCount);
+    }
+    if (expiredCount > 0) {
+      return strings.tile.expired(expiredCount);
+    }
     return table.size > 0 ? strings.tile.items(table.size) : strings.tile.empty;
   }
 

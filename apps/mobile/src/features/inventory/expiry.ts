@@ -17,7 +17,9 @@ export const WARNING_DAY_COUNT = 30;
 /** An item is "expiring" through its last day, and "expired" from the next. */
 export function getExpiryStatus(expiry: Expiry | null, today: IsoDate): ExpiryStatus {
   const dayCount = expiry ? countDaysBetween(today, expiry.date) : Infinity;
-  if (dayCount < 0) return "expired";
+  if (dayCount < 0) {
+    return "expired";
+  }
   return dayCount <= WARNING_DAY_COUNT ? "expiring" : "valid";
 }
 
@@ -53,9 +55,13 @@ export function describeDaysLeft(expiry: Expiry, today: IsoDate): string {
 
 /** Returns a row's subtitle: the date and, near or past it, the urgency in words. */
 export function describeExpiry(expiry: Expiry | null, today: IsoDate, formatter: Formatter): string {
-  if (!expiry) return strings.noExpiry;
+  if (!expiry) {
+    return strings.noExpiry;
+  }
   const status = getExpiryStatus(expiry, today);
-  if (status === "valid") return formatExpiry(expiry, formatter);
+  if (status === "valid") {
+    return formatExpiry(expiry, formatter);
+  }
   const isYearImplied = expiry.precision === "day" && expiry.date.startsWith(today.slice(0, 4));
   const date = isYearImplied
     ? formatter.formatDate(expiry.date, "dayMonth")

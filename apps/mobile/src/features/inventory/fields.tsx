@@ -1,6 +1,8 @@
 import { limits } from "@mantel/api";
 import { Chip, ChipGroup, IconButton, Inline, Stack, TextField } from "@mantel/ui";
-import { addMonths, format, parseISO } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 import type { ReactElement } from "react";
 
 import { useDatePicker, useFormatter, useToday } from "../session";
@@ -110,7 +112,7 @@ export function ExpiryField({
       {hasPresets ? (
         <ChipGroup>
           {PRESET_MONTH_COUNTS.map((monthCount) => {
-            const date = format(addMonths(parseISO(today), monthCount), "yyyy-MM-dd");
+            const date = lightFormat(addMonths(parseISO(today), monthCount), "yyyy-MM-dd");
             return (
               <Chip
                 key={monthCount}

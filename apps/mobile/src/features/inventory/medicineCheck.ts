@@ -42,7 +42,9 @@ export interface MedicineCheckOptions {
 function listWarnings(table: Records["inventory_item"], timeZone: string): MedicineWarning[] {
   return listItems(table, "medicine").flatMap((item) => {
     const { id, expiry } = item;
-    if (!expiry) return [];
+    if (!expiry) {
+      return [];
+    }
     const triggerAt = convertToInstant(
       `${addDays(expiry.date, -WARNING_DAY_COUNT)}T${TRIGGER_TIME}`,
       timeZone,
@@ -136,7 +138,9 @@ export async function checkMedicines(options: MedicineCheckOptions): Promise<voi
 
   // Written before showing, so that a process that is killed in between never notifies twice.
   await writeLog({ notified: [...notified, ...due.map(({ key }) => key)], scheduled });
-  if (!due[0]) return;
+  if (!due[0]) {
+    return;
+  }
   try {
     await notifications.showNow("medicines", buildContent(due[0].key, due, now, formatter));
   } catch (error) {

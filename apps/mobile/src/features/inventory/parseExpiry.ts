@@ -43,16 +43,22 @@ function splitTokens(text: string): string[] {
 }
 
 function buildExpiry(yearToken: string, monthToken: string, dayToken?: string): ExpiryResult {
-  if (!isNumber(yearToken) || !isNumber(dayToken ?? "1")) return { error: errors.unreadable };
+  if (!isNumber(yearToken) || !isNumber(dayToken ?? "1")) {
+    return { error: errors.unreadable };
+  }
   const year = yearToken.length === 2 ? `20${yearToken}` : yearToken;
   if (year.length !== 4 || year < MIN_DATE.slice(0, 4) || year > MAX_DATE.slice(0, 4)) {
     return { error: errors.invalidYear };
   }
   const month = isNumber(monthToken) ? Number(monthToken) : findMonth(monthToken);
-  if (month < 1 || month > 12) return { error: errors.invalidMonth(month) };
+  if (month < 1 || month > 12) {
+    return { error: errors.invalidMonth(month) };
+  }
   const dayCount = new Date(Date.UTC(Number(year), month, 0)).getUTCDate();
   const day = Number(dayToken ?? dayCount);
-  if (day < 1 || day > dayCount) return { error: errors.invalidDay(day, dayCount) };
+  if (day < 1 || day > dayCount) {
+    return { error: errors.invalidDay(day, dayCount) };
+  }
   const date = [year, month, day].map((part) => String(part).padStart(2, "0")).join("-");
   return { expiry: { date, precision: dayToken === undefined ? "month" : "day" } };
 }
@@ -62,7 +68,9 @@ function isFullYear(token: string): boolean {
 }
 
 function parseMonthAndYear(first: string, second: string): ExpiryResult {
-  if (isFullYear(first)) return buildExpiry(first, second);
+  if (isFullYear(first)) {
+    return buildExpiry(first, second);
+  }
   const isDayAndMonth = !isNumber(second) || (second.length <= 2 && Number(second) < MIN_SHORT_YEAR);
   return isDayAndMonth ? { error: errors.missingYear } : buildExpiry(second, first);
 }
@@ -75,11 +83,17 @@ export function parseExpiry(text: string, isMonthFirst: boolean = false): Expiry
     return { error: errors.unreadable };
   }
   if (!second) {
-    if (!isNumber(first)) return { error: errors.missingYear };
+    if (!isNumber(first)) {
+      return { error: errors.missingYear };
+    }
     return { error: /^20\d\d$/.test(first) ? errors.missingMonth : errors.unreadable };
   }
-  if (!third) return parseMonthAndYear(first, second);
-  if (isFullYear(first)) return buildExpiry(first, second, third);
+  if (!third) {
+    return parseMonthAndYear(first, second);
+  }
+  if (isFullYear(first)) {
+    return buildExpiry(first, second, third);
+  }
   return !isNumber(first) || (isMonthFirst && isNumber(second))
     ? buildExpiry(third, first, second)
     : buildExpiry(third, second, first);

@@ -29,9 +29,13 @@ export function useExplainPermission(): () => Promise<void> {
     const store = getMedicineNotificationStore(services);
     await store.getState().refresh();
     const { permission, hasExplained } = store.getState();
-    if (permission !== "undetermined" || hasExplained) return;
+    if (permission !== "undetermined" || hasExplained) {
+      return;
+    }
     store.setState({ hasExplained: true });
-    if (await confirm(strings.permission.dialog)) await requestPermission(services);
+    if (await confirm(strings.permission.dialog)) {
+      await requestPermission(services);
+    }
   };
 }
 

@@ -1,5 +1,5 @@
 import { limits } from "@mantel/api";
-import { createRecord, type RecipeRecord, restoreRecord, updateRecord } from "@mantel/sync";
+import { type RecipeRecord } from "@mantel/sync";
 import { Row, RowGroup, Stepper, TextField, TitleField } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
 
@@ -9,8 +9,7 @@ import { cleanLine, cleanText } from "../../common/text";
 import { useEditor } from "../../common/useEditor";
 import { checkLength, checkRequiredText } from "../../common/validation";
 import { PhotoField } from "../photos";
-import { useServices } from "../session";
-import { useMutate, useRecord } from "../sync";
+import { useRecordSaver, useRecord } from "../sync";
 
 import { checkIngredients, parseLines } from "./recipes";
 import { strings } from "./strings";
@@ -25,8 +24,8 @@ export function RecipeEditorScreen({ route }: ScreenProps<"RecipeEditor">): Reac
 }
 
 function RecipeEditor({ original }: { original: RecipeRecord | undefined }): ReactElement {
-  const { createId } = useServices();
-  const mutate = useMutate();
+  const [isPhotoBusy, setIsPhotoBusy] = useState(false);
+  const saveRecord = useRecordSaver("recipe");
   const current = useRecord("recipe", original?.id);
   const { draft, update, errors, validate, close } = useEditor(
     () => ({
@@ -53,16 +52,13 @@ function RecipeEditor({ original }: { original: RecipeRecord | undefined }): Rea
       ingredients: parseLines(draft.ingredients),
       steps: cleanText(draft.steps),
     };
-    mutate(
-      original
-        ? [updateRecord(original, fields), ...(current ? [] : [restoreRecord(original)])]
-        : [createRecord("recipe", createId(), fields)],
-    );
+    saveRecord(original, fields);
     close();
   }
 
   return (
     <EditorScreen
+      isBusy={isPhotoBusy}
       title={original ? editor.editTitle : editor.newTitle}
       onSave={saveRecipe}
       isRecordDeleted={original && !current}
@@ -75,7 +71,11 @@ function RecipeEditor({ original }: { original: RecipeRecord | undefined }): Rea
         onChangeText={(name) => update({ name })}
         error={errors.name}
       />
-      <PhotoField value={draft.photo_id} onChange={(photo_id) => update({ photo_id })} />
+      <PhotoField
+        onBusyChange={setIsPhotoBusy}
+        value={draft.photo_id}
+        onChange={(photo_id) => update({ photo_id })}
+      />
       <RowGroup>
         <Row
           icon="people-outline"

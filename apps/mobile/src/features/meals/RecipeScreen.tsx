@@ -17,7 +17,7 @@ import { View } from "react-native";
 
 import type { ScreenProps } from "../../common/navigation";
 import { DeletedScreen, StackScreen } from "../../common/StackScreen";
-import { formatAmount, parseLine } from "../lists";
+import { formatQuantity, parseLine } from "../lists";
 import { PhotoRejectionBanner } from "../photos";
 import { useFormatter, useToday } from "../session";
 import { LastChange, useDeleteWithUndo, useMutate, useRecord, useTable } from "../sync";
@@ -138,7 +138,7 @@ function IngredientLine({ line }: { line: string }): ReactElement {
         </Text>
       ) : (
         <Text>
-          {amount ? <Text weight="bold" color="primary">{`${formatAmount(amount)} `}</Text> : null}
+          {amount ? <Text weight="bold" color="primary">{`${formatQuantity(amount)} `}</Text> : null}
           {name}
         </Text>
       )}

@@ -57,7 +57,7 @@ export interface SlotKey {
 export type Dish = Pick<Meal, "name" | "recipeId">;
 
 /** Fills a slot or, without `dish`, clears it. */
-export function planDish({ date, slot }: SlotKey, dish: Dish | undefined): Change {
+export function buildDishChanges({ date, slot }: SlotKey, dish: Dish | undefined): Change {
   return dish
     ? setMeal(date, slot, { recipe_id: dish.recipeId, free_text: dish.name })
     : clearMeal(date, slot);
@@ -66,7 +66,9 @@ export function planDish({ date, slot }: SlotKey, dish: Dish | undefined): Chang
 /** Moves the meal of `source` to `target`, and any meal there to `source`. */
 export function swapMeals(records: MealRecords, source: SlotKey, target: SlotKey): Change[] {
   const meal = findMeal(records, source.date, source.slot);
-  return meal ? [planDish(target, meal), planDish(source, findMeal(records, target.date, target.slot))] : [];
+  return meal
+    ? [buildDishChanges(target, meal), buildDishChanges(source, findMeal(records, target.date, target.slot))]
+    : [];
 }
 
 /** Returns the changes that make a renamed recipe's slots show its current name once it is deleted. */

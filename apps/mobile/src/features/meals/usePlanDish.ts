@@ -5,7 +5,7 @@ import type { Formatter } from "../../common/formatter";
 import { commonStrings } from "../../common/strings";
 import { useActiveHousehold } from "../session";
 
-import { type Dish, findMeal, planDish, type SlotKey } from "./mealSlots";
+import { type Dish, findMeal, buildDishChanges, type SlotKey } from "./mealSlots";
 import { strings } from "./strings";
 
 /** Returns "Tuesday 23, dinner". */
@@ -19,14 +19,14 @@ export function usePlanDish(): (key: SlotKey, dish: Dish | undefined) => void {
   return useCallback(
     (key, dish) => {
       const previous = findMeal(engine.store.getState().records, key.date, key.slot);
-      engine.mutate([planDish(key, dish)]);
+      engine.mutate([buildDishChanges(key, dish)]);
       if (previous && previous.name !== dish?.name) {
         const message = dish
           ? strings.planner.replaced(previous.name)
           : strings.slotSheet.cleared(previous.name);
         showToast(message, {
           label: commonStrings.undo,
-          onPress: () => engine.mutate([planDish(key, previous)]),
+          onPress: () => engine.mutate([buildDishChanges(key, previous)]),
         });
       }
     },

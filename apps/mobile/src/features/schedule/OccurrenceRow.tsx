@@ -74,7 +74,11 @@ export function OccurrenceRow({ occurrence, date, note, emphasis }: OccurrenceRo
           <NoteLine note={note} location={event.location} isEmphasized={emphasis === "next"} />
         </>
       }
-      trailing={hasColumns ? <MemberAvatars members={findMembers(members, event.participant_ids)} /> : null}
+      trailing={
+        hasColumns ? (
+          <MemberAvatars members={findMembers(members, event.participant_ids)} maxCount={isCramped ? 2 : 3} />
+        ) : null
+      }
       onPress={() => openOccurrence(occurrence)}
     />
   );

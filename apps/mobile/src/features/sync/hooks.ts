@@ -1,5 +1,6 @@
 import { type Change, NETWORK_ERROR_CODE, type RecordType } from "@mantel/api";
 import {
+  createRecord,
   deleteRecord,
   type HouseholdRecord,
   type MemberRecord,
@@ -8,13 +9,15 @@ import {
   type Records,
   restoreRecord,
   type SyncState,
+  updateRecord,
+  type WritableFields,
 } from "@mantel/sync";
 import { showToast } from "@mantel/ui";
 import { useCallback } from "react";
 import { useStore } from "zustand";
 
 import { commonStrings } from "../../common/strings";
-import { useActiveHousehold } from "../session";
+import { useActiveHousehold, useServices } from "../session";
 
 export function useSyncState<Value>(select: (state: SyncState) => Value): Value {
   return useStore(useActiveHousehold().engine.store, select);
@@ -65,6 +68,23 @@ export function useIsOffline(): boolean {
 export function useMutate(): (changes: readonly Change[]) => void {
   const { engine } = useActiveHousehold();
   return useCallback((changes) => engine.mutate(changes), [engine]);
+}
+
+/** Returns an editor's save: it creates a record, or updates `original` and restores it if it was deleted meanwhile. */
+export function useRecordSaver<Type extends RecordType>(
+  type: Type,
+): (original: RecordOf<Type> | undefined, fields: WritableFields<Type>) => void {
+  const { engine } = useActiveHousehold();
+  const { createId } = useServices();
+  return (original, fields) => {
+    if (!original) {
+      engine.mutate([createRecord(type, createId(), fields)]);
+      return;
+    }
+    const update = updateRecord<Type>(original, fields);
+    const isDeleted = !engine.store.getState().records[type].has(original.id);
+    engine.mutate(isDeleted ? [update, restoreRecord(original)] : [update]);
+  };
 }
 
 type RecordKey = Pick<RecordMetadata<RecordType>, "type" | "id">;

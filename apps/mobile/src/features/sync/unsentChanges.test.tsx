@@ -21,7 +21,9 @@ test("names a rejected change and the reason", async () => {
 
 test("applies a retried change once its cause is gone", async () => {
   const { serverRecords, household } = await openRejectedPlan();
-  await act(async () => serverRecords.writeFields("household", household.id, { owner_id: household.memberIds.ben }));
+  await act(async () =>
+    serverRecords.writeFields("household", household.id, { owner_id: household.memberIds.ben }),
+  );
 
   await press("Try again");
 

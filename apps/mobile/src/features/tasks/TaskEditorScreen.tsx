@@ -1,6 +1,6 @@
 import { limits } from "@mantel/api";
-import { createRecord, restoreRecord, type TaskRecord, updateRecord } from "@mantel/sync";
-import { Chip, ChipGroup, Row, RowGroup, Section, SwitchRow, TitleField } from "@mantel/ui";
+import { type TaskRecord } from "@mantel/sync";
+import { DeleteRow, Chip, ChipGroup, RowGroup, Section, SwitchRow, TitleField } from "@mantel/ui";
 import { type ReactElement, useState } from "react";
 
 import { addDays, type IsoDate } from "../../common/dates";
@@ -11,8 +11,8 @@ import { useEditor } from "../../common/useEditor";
 import { checkRequiredText } from "../../common/validation";
 import { MemberChip, useCurrentMembers } from "../members";
 import { alignRecurrenceRule, RecurrenceRow } from "../schedule";
-import { useActiveHousehold, useDatePicker, useFormatter, useServices, useToday } from "../session";
-import { useDeleteWithUndo, useMutate, useRecord } from "../sync";
+import { useActiveHousehold, useDatePicker, useFormatter, useToday } from "../session";
+import { useDeleteWithUndo, useRecordSaver, useRecord } from "../sync";
 
 import { strings } from "./strings";
 import { useTaskToggle } from "./useTaskToggle";
@@ -26,11 +26,10 @@ export function TaskEditorScreen({ route }: ScreenProps<"TaskEditor">): ReactEle
 }
 
 function TaskEditor({ original }: { original: TaskRecord | undefined }): ReactElement {
-  const { createId } = useServices();
   const { memberId } = useActiveHousehold();
   const members = useCurrentMembers();
   const today = useToday();
-  const mutate = useMutate();
+  const saveRecord = useRecordSaver("task");
   const toggleTask = useTaskToggle();
   const deleteWithUndo = useDeleteWithUndo();
   const current = useRecord("task", original?.id);
@@ -62,14 +61,16 @@ function TaskEditor({ original }: { original: TaskRecord | undefined }): ReactEl
     if (!validate()) {
       return;
     }
-    const { done, ...fields } = { ...draft, title: cleanLine(draft.title) };
-    if (original) {
-      mutate([updateRecord(original, fields), ...(current ? [] : [restoreRecord(original)])]);
-      if (done !== original.done) {
-        toggleTask({ ...original, ...fields });
-      }
-    } else {
-      mutate([createRecord("task", createId(), { ...fields, done: false, done_at: null })]);
+    // Completing goes through the toggle, which also creates a repeating task's next one.
+    const fields = {
+      ...draft,
+      title: cleanLine(draft.title),
+      done: original?.done ?? false,
+      done_at: original?.done_at ?? null,
+    };
+    saveRecord(original, fields);
+    if (original && draft.done !== original.done) {
+      toggleTask({ ...original, ...fields });
     }
     close();
   }
@@ -123,10 +124,8 @@ function TaskEditor({ original }: { original: TaskRecord | undefined }): ReactEl
             value={draft.done}
             onChange={(done) => update({ done })}
           />
-          <Row
-            icon="trash-outline"
-            title={editor.delete}
-            titleColor="danger"
+          <DeleteRow
+            label={editor.delete}
             onPress={() => {
               close();
               deleteWithUndo([original], strings.deleted(original.title));

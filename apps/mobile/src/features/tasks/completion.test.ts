@@ -5,7 +5,9 @@ import { completeTask, findNextDue, reopenTask } from "./completion";
 
 async function createPairWithWeeklyTask() {
   const pair = await createDevicePair();
-  pair.deviceA.mutate(buildChange("task", { id: "bins", due_date: "2027-01-04", recurrence_rule: "FREQ=WEEKLY" }));
+  pair.deviceA.mutate(
+    buildChange("task", { id: "bins", due_date: "2027-01-04", recurrence_rule: "FREQ=WEEKLY" }),
+  );
   await syncAll(pair.deviceA, pair.deviceB);
   return pair;
 }
@@ -19,7 +21,10 @@ function reopen(device) {
 }
 
 function listOpenDueDates(device) {
-  return device.list("task").filter((task) => !task.done).map((task) => task.due_date);
+  return device
+    .list("task")
+    .filter((task) => !task.done)
+    .map((task) => task.due_date);
 }
 
 test("creates one next task when two members complete a repeating task offline", async () => {
