@@ -45,6 +45,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: "error",
       // tsc checks these, and their ESLint versions parse every dependency.
       "import/namespace": "off",
       "import/no-named-as-default": "off",

@@ -49,7 +49,9 @@ function drawText(text: unknown, maxLines: unknown, style: Style): string {
 export function drawAndroidTree({ type, props, children }: AndroidTree): string {
   const toLength = (value: unknown): unknown => (value === "match_parent" ? "100%" : value);
   const size = { width: toLength(props.width), height: toLength(props.height) };
-  if (type === "SvgWidget") return drawBox(size, String(props.svgString));
+  if (type === "SvgWidget") {
+    return drawBox(size, String(props.svgString));
+  }
   if (type === "TextWidget") {
     const style = {
       ...size,

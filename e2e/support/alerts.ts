@@ -45,7 +45,9 @@ export function changeSettings(page: Page, status: ReliabilityStatus): Promise<v
     const { alarms, notifications, lifecycle } = window.mantel.fakes;
     lifecycle.setActive(false);
     Object.assign(alarms.status, checks);
-    if (isGranted !== undefined) notifications.permission = isGranted ? "granted" : "denied";
+    if (isGranted !== undefined) {
+      notifications.permission = isGranted ? "granted" : "denied";
+    }
     lifecycle.setActive(true);
   }, status);
 }

@@ -57,7 +57,9 @@ export function createFakeAlarms(
   function registerNextTrigger(): void {
     clearTimeout(timer);
     const delay = Math.min(...[...fake.planned, ...fake.extra].map(({ triggerAt }) => triggerAt - getNow()));
-    if (delay > MAX_TIMER_DELAY_MS) return;
+    if (delay > MAX_TIMER_DELAY_MS) {
+      return;
+    }
     timer = setTimeout(() => fake.ringDue(), Math.max(delay, 1));
     timer.unref?.();
   }
@@ -71,7 +73,9 @@ export function createFakeAlarms(
     openedSettings: [],
     isFailing: false,
     async replaceAlarms(alarms) {
-      if (fake.isFailing) throw new Error("replaceAlarms failed: isFailing=true");
+      if (fake.isFailing) {
+        throw new Error("replaceAlarms failed: isFailing=true");
+      }
       const isDue = ({ triggerAt }: Alarm): boolean => triggerAt <= getNow();
       const upcoming = alarms.filter((alarm) => !isDue(alarm) && !deliveredKeys.has(alarm.key));
       fake.planned = [...fake.planned.filter(isDue), ...upcoming];
@@ -84,7 +88,9 @@ export function createFakeAlarms(
       setRinging([]);
     },
     async scheduleTestAlarm(alarm) {
-      if (fake.isFailing) throw new Error("scheduleTestAlarm failed: isFailing=true");
+      if (fake.isFailing) {
+        throw new Error("scheduleTestAlarm failed: isFailing=true");
+      }
       fake.extra.push(alarm);
       registerNextTrigger();
     },
@@ -110,7 +116,9 @@ export function createFakeAlarms(
     },
     ringDue(now = getNow()) {
       const due = [...fake.planned, ...fake.extra].filter(({ triggerAt }) => triggerAt <= now);
-      if (due.length === 0) return registerNextTrigger();
+      if (due.length === 0) {
+        return registerNextTrigger();
+      }
       due.forEach(({ key }) => deliveredKeys.add(key));
       fake.planned = fake.planned.filter((alarm) => !due.includes(alarm));
       fake.extra = fake.extra.filter((alarm) => !due.includes(alarm));

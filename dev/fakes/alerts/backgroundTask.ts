@@ -17,7 +17,9 @@ export function createFakeBackgroundTask(): FakeBackgroundTask {
       fake.isEnabled = isEnabled;
     },
     async runTask() {
-      if (!definedTask) throw new Error("runTask was called before defineTask");
+      if (!definedTask) {
+        throw new Error("runTask was called before defineTask");
+      }
       await definedTask();
     },
   };

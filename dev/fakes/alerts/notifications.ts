@@ -29,7 +29,9 @@ export function createFakeNotifications(
   let launchUrl: string | null = null;
 
   function deliver(group: NotificationGroup, content: NotificationContent): void {
-    if (fake.permission === "granted") fake.delivered.push({ ...content, group });
+    if (fake.permission === "granted") {
+      fake.delivered.push({ ...content, group });
+    }
   }
 
   const fake: FakeNotifications = {
@@ -39,7 +41,9 @@ export function createFakeNotifications(
     delivered: [],
     isFailing: false,
     async replaceGroup(group, notifications) {
-      if (fake.isFailing) throw new Error(`replaceGroup failed for group=${group}: isFailing=true`);
+      if (fake.isFailing) {
+        throw new Error(`replaceGroup failed for group=${group}: isFailing=true`);
+      }
       fake.deliverDue();
       const quota = NOTIFICATION_QUOTAS[platform][group];
       const { selected, firstOmittedAt } = selectEarliest(notifications, quota, getNow());
@@ -53,12 +57,16 @@ export function createFakeNotifications(
     showNow: async (group, content) => deliver(group, content),
     getPermission: async () => fake.permission,
     async requestPermission() {
-      if (fake.permission === "undetermined") fake.permission = fake.promptAnswer;
+      if (fake.permission === "undetermined") {
+        fake.permission = fake.promptAnswer;
+      }
       return fake.permission;
     },
     subscribeToTaps(listener) {
       listeners.add(listener);
-      if (launchUrl !== null) listener(launchUrl);
+      if (launchUrl !== null) {
+        listener(launchUrl);
+      }
       launchUrl = null;
       return () => listeners.delete(listener);
     },
@@ -71,7 +79,9 @@ export function createFakeNotifications(
       }
     },
     tap(url) {
-      if (listeners.size === 0) launchUrl = url;
+      if (listeners.size === 0) {
+        launchUrl = url;
+      }
       listeners.forEach((listener) => listener(url));
     },
   };

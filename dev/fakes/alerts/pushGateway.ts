@@ -21,7 +21,9 @@ export function createFakePushGateway(): FakePushGateway {
       return () => listeners.delete(listener);
     },
     deliverMessage() {
-      if (fake.householdId !== null) listeners.forEach((listener) => listener());
+      if (fake.householdId !== null) {
+        listeners.forEach((listener) => listener());
+      }
     },
   };
   return fake;

@@ -15,7 +15,9 @@ export function createFakeWidgets(): FakeWidgets {
     isHandlerRegistered: false,
     isFailing: false,
     async writeSnapshot(snapshot) {
-      if (fake.isFailing) throw new Error("writeSnapshot failed: isFailing=true");
+      if (fake.isFailing) {
+        throw new Error("writeSnapshot failed: isFailing=true");
+      }
       fake.snapshot = snapshot;
       fake.writeCount += 1;
     },

@@ -32,14 +32,20 @@ export function startHouseholdEffect(runtime: Runtime, handlers: HouseholdEffect
 
   async function run(): Promise<void> {
     // A session that is loading or unreadable says nothing about being signed out.
-    if (!["signedIn", "signedOut"].includes(sessions.store.getState().status)) return;
+    if (!["signedIn", "signedOut"].includes(sessions.store.getState().status)) {
+      return;
+    }
     const household = getActiveHousehold(runtime);
     const memberId = household?.memberId ?? null;
     const hasHouseholdEnded =
       appliedMemberId === undefined ? !household : appliedMemberId !== memberId && appliedMemberId !== null;
-    if (hasHouseholdEnded) await handlers.clear();
+    if (hasHouseholdEnded) {
+      await handlers.clear();
+    }
     appliedMemberId = memberId;
-    if (household?.engine.store.getState().hasReplica) await handlers.apply(household);
+    if (household?.engine.store.getState().hasReplica) {
+      await handlers.apply(household);
+    }
   }
 
   const task = createSerialTask(run, DEBOUNCE_MS, (error) => {
@@ -55,15 +61,20 @@ export function startHouseholdEffect(runtime: Runtime, handlers: HouseholdEffect
     const hasChanged = inputs.some((input, index) => input !== previousInputs[index]);
     previousInputs = inputs;
     // Timers do not run while the app is in the background.
-    if (!household || (hasChanged && !services.lifecycle.isActive())) void task.flush();
-    else if (hasChanged) task.request();
+    if (!household || (hasChanged && !services.lifecycle.isActive())) {
+      void task.flush();
+    } else if (hasChanged) {
+      task.request();
+    }
   }
 
   const unsubscribers = [
     subscribeToHousehold(runtime, handleHouseholdChange),
     services.lifecycle.subscribeToActivity(() => void task.flush()),
     clock.subscribe((state, previous) => {
-      if (state.today !== previous.today || state.formatter !== previous.formatter) task.request();
+      if (state.today !== previous.today || state.formatter !== previous.formatter) {
+        task.request();
+      }
     }),
   ];
   handleHouseholdChange();

@@ -35,7 +35,9 @@ export function createSerialTask(
   return {
     flush,
     request() {
-      if (!isStopped) timer ??= setTimeout(flush, delayMs);
+      if (!isStopped) {
+        timer ??= setTimeout(flush, delayMs);
+      }
     },
     stop() {
       isStopped = true;

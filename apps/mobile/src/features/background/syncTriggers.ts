@@ -11,7 +11,9 @@ export function startSyncTriggers(runtime: Runtime): RuntimeEffect {
   const effect = startHouseholdEffect(runtime, {
     selectInputs: () => [],
     async apply({ householdId }) {
-      if (isRegistered) return;
+      if (isRegistered) {
+        return;
+      }
       await Promise.all([backgroundTask.setEnabled(true), pushGateway?.registerDevice(householdId)]);
       isRegistered = true;
     },

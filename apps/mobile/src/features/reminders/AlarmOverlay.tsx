@@ -58,7 +58,9 @@ function AlarmScreen({ alarms: ringingAlarms, isSounding }: RingingState): React
 
   // Each added alarm starts the time limit again.
   useEffect(() => {
-    if (isSounding) return;
+    if (isSounding) {
+      return;
+    }
     const stopRingtone = ringtone.play();
     const timer = setTimeout(stopRingtone, MAX_RINGING_DURATION_MS);
     return () => {

@@ -11,11 +11,15 @@ import { strings } from "./strings";
 export function ReliabilityBanner(): ReactElement | null {
   const navigation = useAppNavigation();
   const title = useReminderState((state) => {
-    if (state.hasFailed) return strings.reliability.schedulingFailed.title;
+    if (state.hasFailed) {
+      return strings.reliability.schedulingFailed.title;
+    }
     const warning = state.status && findWarning(state.status, state);
     return warning && strings.banner[warning];
   });
-  if (!title) return null;
+  if (!title) {
+    return null;
+  }
   return (
     <Banner
       tone="warning"

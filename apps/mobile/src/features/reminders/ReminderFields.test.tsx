@@ -11,7 +11,9 @@ async function openEditor(options) {
 
 async function addReminder(...choices) {
   await press("Add a reminder");
-  for (const choice of choices) await press(choice, "radio");
+  for (const choice of choices) {
+    await press(choice, "radio");
+  }
   await press("Add reminder");
 }
 

@@ -43,7 +43,9 @@ export function ReminderForm({
 
   function submit(): void {
     setIsSubmitted(true);
-    if (offsetMinutes !== undefined) onSave({ kind, offset_minutes: offsetMinutes });
+    if (offsetMinutes !== undefined) {
+      onSave({ kind, offset_minutes: offsetMinutes });
+    }
   }
 
   return (

@@ -38,12 +38,16 @@ export class ReminderScheduler {
     const { plan, status, now } = options;
     // The count of past reminders changes when one triggers, which frees room for a later one.
     const signature = JSON.stringify([status, plan, plan.filter(({ triggerAt }) => triggerAt <= now).length]);
-    if (this.lastApplied?.signature === signature) return this.lastApplied.firstOmittedAt;
+    if (this.lastApplied?.signature === signature) {
+      return this.lastApplied.firstOmittedAt;
+    }
     this.lastApplied = undefined;
 
     const firstOmittedAt = await this.schedule(options);
     // Without the permission nothing is delivered, so nothing counts as handled.
-    if (status.notifications) await this.notifyLateReminders(options, firstOmittedAt);
+    if (status.notifications) {
+      await this.notifyLateReminders(options, firstOmittedAt);
+    }
     this.lastApplied = { signature, firstOmittedAt };
     return firstOmittedAt;
   }
@@ -63,7 +67,9 @@ export class ReminderScheduler {
     // AlarmKit can be late or absent, so on iOS every alarm also has a time-sensitive notification.
     const scheduledNotifications = plan.flatMap((reminder): ScheduledNotification[] => {
       const content = toAlarm(reminder);
-      if (reminder.kind === "normal") return [content];
+      if (reminder.kind === "normal") {
+        return [content];
+      }
       return alarms.platform === "ios" ? [{ ...content, alarm: content }] : [];
     });
     // A failure of one must not keep the other from being applied.
@@ -73,7 +79,9 @@ export class ReminderScheduler {
     ]);
     return Math.min(
       ...results.map((result) => {
-        if (result.status === "rejected") throw result.reason;
+        if (result.status === "rejected") {
+          throw result.reason;
+        }
         return result.value.firstOmittedAt ?? Infinity;
       }),
     );

@@ -18,7 +18,9 @@ export function ReminderSummary({ occurrence }: { occurrence: Occurrence }): Rea
   const formatter = useFormatter();
   const now = useNow();
   const recipients = listRecipients(useTable("member"), event);
-  if (event.reminders.length === 0) return null;
+  if (event.reminders.length === 0) {
+    return null;
+  }
 
   const lastTriggerAt = Math.max(
     ...event.reminders.map(({ offset_minutes }) =>

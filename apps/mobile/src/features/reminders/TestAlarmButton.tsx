@@ -24,7 +24,9 @@ export function TestAlarmButton({ status }: { status: ReliabilityStatus }): Reac
   const canRing = status.notifications === true || status.systemAlarms === true;
 
   useEffect(() => {
-    if (state !== "scheduled") return;
+    if (state !== "scheduled") {
+      return;
+    }
     const timer = setTimeout(() => setState("idle"), TEST_DELAY_MS);
     return () => clearTimeout(timer);
   }, [state]);

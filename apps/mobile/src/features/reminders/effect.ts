@@ -17,10 +17,14 @@ function createReporter(): Reporter {
   let sentJson: string | undefined;
 
   async function sendLatest(): Promise<void> {
-    if (!latest) return;
+    if (!latest) {
+      return;
+    }
     const { household, report } = latest;
     const json = JSON.stringify([household.memberId, report]);
-    if (json === sentJson) return;
+    if (json === sentJson) {
+      return;
+    }
     sentJson = undefined;
     await household.api.request("put", "/api/households/{household_id}/reminder-report", {
       path: { household_id: household.householdId },
@@ -59,7 +63,9 @@ export function startReminderEffect(runtime: Runtime): RuntimeEffect {
     const planEnd = getPlanEnd(now, formatter.region.timeZone);
     try {
       store.setState({ status });
-      if (!status) throw new Error("getReliabilityStatus failed");
+      if (!status) {
+        throw new Error("getReliabilityStatus failed");
+      }
       const plan = buildReminderPlan(state.records, household.memberId, now, formatter);
       const kinds = new Set(plan.filter(({ anchorAt }) => anchorAt > now).map(({ kind }) => kind));
       store.setState({ hasNormalReminders: kinds.has("normal"), hasAlarms: kinds.has("enhanced") });

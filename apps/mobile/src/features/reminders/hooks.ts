@@ -18,17 +18,23 @@ export function useFixCheck(): (check: ReliabilityCheck) => Promise<void> {
   const refresh = useReminderState((state) => state.refresh);
 
   async function showPrompt(check: ReliabilityCheck): Promise<boolean> {
-    if (check === "systemAlarms") return alarms.requestAuthorization();
+    if (check === "systemAlarms") {
+      return alarms.requestAuthorization();
+    }
     // iOS has no notification settings for an app that has never asked.
     const needsPermission = check === "notifications" || alarms.platform === "ios";
-    if (!needsPermission || (await notifications.getPermission()) !== "undetermined") return false;
+    if (!needsPermission || (await notifications.getPermission()) !== "undetermined") {
+      return false;
+    }
     await notifications.requestPermission();
     return true;
   }
 
   return async (check) => {
     try {
-      if (!(await showPrompt(check))) await alarms.openSettings(check);
+      if (!(await showPrompt(check))) {
+        await alarms.openSettings(check);
+      }
     } catch {
       showToast(strings.reliability.fixFailed);
     }
@@ -50,11 +56,15 @@ export function useRequestPermissions(): (kind: Reminder["kind"]) => Promise<voi
         : (["notifications"] as const);
     for (const check of checks) {
       const { status, explainedPermissions } = store.getState();
-      if (status?.[check] !== false || explainedPermissions.includes(check)) continue;
+      if (status?.[check] !== false || explainedPermissions.includes(check)) {
+        continue;
+      }
       store.setState({ explainedPermissions: [...explainedPermissions, check] });
       const { confirmLabel, cancelLabel, [check]: reason } = strings.permission;
       // The next check waits for another reminder: iOS cannot present a dialog while this one is closing.
-      if (!(await confirm({ ...reason, confirmLabel, cancelLabel }))) return;
+      if (!(await confirm({ ...reason, confirmLabel, cancelLabel }))) {
+        return;
+      }
       await fixCheck(check);
     }
   };

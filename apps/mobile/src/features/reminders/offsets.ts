@@ -53,15 +53,21 @@ export function parseOffset(
   { amountText, unit }: OffsetInput,
   usedOffsets: number[],
 ): { offsetMinutes?: number; error?: string } {
-  if (!/^\d+$/.test(amountText.trim())) return { error: strings.editor.invalidAmount };
+  if (!/^\d+$/.test(amountText.trim())) {
+    return { error: strings.editor.invalidAmount };
+  }
   const offsetMinutes = Number(amountText) * UNIT_MINUTES[unit];
-  if (offsetMinutes > limits.Reminder.offset_minutes.maximum) return { error: strings.editor.tooEarly };
+  if (offsetMinutes > limits.Reminder.offset_minutes.maximum) {
+    return { error: strings.editor.tooEarly };
+  }
   return usedOffsets.includes(offsetMinutes) ? { error: strings.editor.duplicate } : { offsetMinutes };
 }
 
 /** Returns "30 minutes", "2 hours" or "1 week". */
 function formatDuration(minuteCount: number): string {
-  if (minuteCount === WEEK_MINUTES) return formatCount(1, "week");
+  if (minuteCount === WEEK_MINUTES) {
+    return formatCount(1, "week");
+  }
   const { amountText, unit } = splitOffset(minuteCount);
   return formatCount(Number(amountText), unit.slice(0, -1));
 }

@@ -33,7 +33,9 @@ export interface PlannedReminder extends Alarm {
 
 /** An all-day reminder counts back on the wall clock, so that "1 day before" is 09:00 across a clock change too. */
 export function getTriggerTime(occurrence: Occurrence, offsetMinutes: number, timeZone: string): number {
-  if (!occurrence.isAllDay) return occurrence.start - offsetMinutes * MINUTE_MS;
+  if (!occurrence.isAllDay) {
+    return occurrence.start - offsetMinutes * MINUTE_MS;
+  }
   const anchor = parseWallClock(`${occurrence.date}T${ALL_DAY_ANCHOR_TIME}`);
   return convertToInstant(formatWallClock(anchor - offsetMinutes * MINUTE_MS), timeZone);
 }

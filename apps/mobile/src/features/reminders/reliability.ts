@@ -42,7 +42,9 @@ export interface ReminderUsage {
  * another member can add an alarm while the app is closed. Other settings count once a reminder needs them.
  */
 export function findWarning(status: ReliabilityStatus, usage: ReminderUsage): "alarms" | "reminders" | null {
-  if (usage.hasNormalReminders && !canNotify(status)) return "reminders";
+  if (usage.hasNormalReminders && !canNotify(status)) {
+    return "reminders";
+  }
   const isPermissionMissing = status.exactAlarms === false || status.fullScreen === false;
   return isPermissionMissing || (usage.hasAlarms && !canTriggerAlarms(status)) ? "alarms" : null;
 }

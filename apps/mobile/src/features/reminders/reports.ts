@@ -21,7 +21,9 @@ function getCoveredChangeTime({
 }: Pick<SyncState, "records" | "newestChangedAt">): number {
   let changedAt = 0;
   for (const table of [records.event, records.member]) {
-    for (const record of table.values()) changedAt = Math.max(changedAt, record.changed_at);
+    for (const record of table.values()) {
+      changedAt = Math.max(changedAt, record.changed_at);
+    }
   }
   // An unsent edit has the device's own time, which says nothing about what it has received.
   return Math.min(changedAt, newestChangedAt);
@@ -56,9 +58,15 @@ export function getDeviceState(
   lastTriggerAt: number,
 ): DeviceState {
   const kinds = event.reminders.map(({ kind }) => kind);
-  if (kinds.includes("enhanced") && !device.can_trigger_alarms) return "alarmsOff";
-  if (kinds.includes("normal") && !device.can_notify) return "remindersOff";
-  if (!device.hasEvent) return "waiting";
+  if (kinds.includes("enhanced") && !device.can_trigger_alarms) {
+    return "alarmsOff";
+  }
+  if (kinds.includes("normal") && !device.can_notify) {
+    return "remindersOff";
+  }
+  if (!device.hasEvent) {
+    return "waiting";
+  }
   return lastTriggerAt < device.scheduledUntil ? "scheduled" : "later";
 }
 

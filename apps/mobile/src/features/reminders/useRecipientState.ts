@@ -15,8 +15,12 @@ export type RecipientState = DeviceState | "checking" | "unknown" | "failed";
 /** This device's state comes from its own scheduler, so it is right offline and before a report is sent. */
 function useOwnState(event: EventRecord, lastTriggerAt: number): RecipientState {
   return useReminderState(({ status, hasFailed, applied }) => {
-    if (hasFailed) return "failed";
-    if (!status || applied?.events.get(event.id) !== event) return "checking";
+    if (hasFailed) {
+      return "failed";
+    }
+    if (!status || applied?.events.get(event.id) !== event) {
+      return "checking";
+    }
     const coverage = {
       ...describeCapabilities(status),
       hasEvent: true,
@@ -48,10 +52,18 @@ export function useRecipientState(
     refetchInterval: POLL_INTERVAL_MS,
   });
 
-  if (memberId === ownMemberId) return ownState;
-  if (isUnsent) return "waiting";
-  if (isError) return "unknown";
-  if (!data) return "checking";
+  if (memberId === ownMemberId) {
+    return ownState;
+  }
+  if (isUnsent) {
+    return "waiting";
+  }
+  if (isError) {
+    return "unknown";
+  }
+  if (!data) {
+    return "checking";
+  }
   return getMemberState(
     data.reports.filter((report) => report.member_id === memberId),
     event,

@@ -65,8 +65,12 @@ test("never sends a queued edit to the author's new household", async () => {
   const app = await renderWithUnsentTask({ user: "ben" });
   const { api } = app.household.ben;
   const other = await createHousehold(app.server);
-  await api.request("post", "/api/households/{household_id}/leave", { path: { household_id: app.household.id } });
-  await api.request("post", "/api/households/join", { body: { invite_code: other.inviteCode, display_name: "Ben" } });
+  await api.request("post", "/api/households/{household_id}/leave", {
+    path: { household_id: app.household.id },
+  });
+  await api.request("post", "/api/households/join", {
+    body: { invite_code: other.inviteCode, display_name: "Ben" },
+  });
 
   await goOnline(app);
 
@@ -78,7 +82,9 @@ test("erases the household from a removed member's device and says so", async ()
   const app = await renderApp({ user: "ben" });
   const path = { household_id: app.household.id, member_id: app.household.memberIds.ben };
 
-  await act(() => app.household.ana.api.request("delete", "/api/households/{household_id}/members/{member_id}", { path }));
+  await act(() =>
+    app.household.ana.api.request("delete", "/api/households/{household_id}/members/{member_id}", { path }),
+  );
 
   expect(await screen.findByText("You’re no longer in that household")).toBeOnTheScreen();
   expect(listHouseholdKeys(app)).toEqual([]);
@@ -97,7 +103,8 @@ test("keeps the stored data when the keychain cannot be read", async () => {
   const first = await renderWithUnsentTask();
   await act(() => first.runtime.stop());
   const storedKeys = listHouseholdKeys(first);
-  const prepare = ({ fakes }) => (fakes.sessionStore.read = () => Promise.reject(new Error("Device is locked")));
+  const prepare = ({ fakes }) =>
+    (fakes.sessionStore.read = () => Promise.reject(new Error("Device is locked")));
 
   const second = await renderApp({ backend: first, storage: first.storage, prepare });
 

@@ -21,7 +21,9 @@ export function startWidgetEffect(runtime: Runtime): RuntimeEffect {
       const snapshot = buildWidgetSnapshot(engine.store.getState().records, clock.getTime(), region.timeZone);
       // The same snapshot is drawn differently in another region or time zone.
       const json = JSON.stringify([snapshot, region]);
-      if (json === writtenJson) return;
+      if (json === writtenJson) {
+        return;
+      }
       writtenJson = undefined;
       await widgets.writeSnapshot(snapshot);
       writtenJson = json;

@@ -44,12 +44,18 @@ export function createIosAlarms(): AlarmService {
 
   async function handleNotification(notification: Notifications.Notification): Promise<void> {
     const { alarm } = getNotificationData(notification);
-    if (!alarm || Date.now() - alarm.triggerAt > MAX_RINGING_DURATION_MS) return;
+    if (!alarm || Date.now() - alarm.triggerAt > MAX_RINGING_DURATION_MS) {
+      return;
+    }
     const triggerId = `${alarm.key}@${alarm.triggerAt}`;
-    if (handledTriggers.has(triggerId)) return;
+    if (handledTriggers.has(triggerId)) {
+      return;
+    }
     handledTriggers.add(triggerId);
     const { systemAlarms } = await native.getReliabilityStatus();
-    if (!systemAlarms) setRingingAlarms([...ringingAlarms, alarm]);
+    if (!systemAlarms) {
+      setRingingAlarms([...ringingAlarms, alarm]);
+    }
   }
 
   Notifications.addNotificationReceivedListener(handleNotification);
@@ -80,7 +86,9 @@ export function createIosAlarms(): AlarmService {
       listeners.add(listener);
       listener({ alarms: ringingAlarms, isSounding: false });
       const launchResponse = Notifications.getLastNotificationResponse();
-      if (launchResponse) void handleNotification(launchResponse.notification);
+      if (launchResponse) {
+        void handleNotification(launchResponse.notification);
+      }
       return () => listeners.delete(listener);
     },
     dismissRinging: async () => setRingingAlarms([]),

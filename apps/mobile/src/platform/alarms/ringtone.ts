@@ -10,13 +10,17 @@ export function createRingtone(): Ringtone {
       );
       let isStopped = false;
       const startPlayback = (): void => {
-        if (!isStopped) player.play();
+        if (!isStopped) {
+          player.play();
+        }
       };
       player.loop = true;
       // If the audio mode is refused, the ringtone still plays unless the device is in Silent mode.
       setAudioModeAsync({ playsInSilentMode: true }).then(startPlayback, startPlayback);
       return () => {
-        if (isStopped) return;
+        if (isStopped) {
+          return;
+        }
         isStopped = true;
         player.pause();
         player.remove();

@@ -62,7 +62,9 @@ export async function clearGroup(group: NotificationGroup): Promise<void> {
 }
 
 function toPermission(response: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (response.granted) return "granted";
+  if (response.granted) {
+    return "granted";
+  }
   return response.canAskAgain ? "undetermined" : "denied";
 }
 
@@ -90,10 +92,14 @@ export function createNotifications(platform: "android" | "ios"): NotificationSe
       const overdue = notifications.filter(({ triggerAt }) => triggerAt <= Date.now());
       const keptKeys = new Set([...selected, ...overdue].map(({ key }) => key));
       for (const key of await getPendingKeys(group)) {
-        if (!keptKeys.has(key)) await Notifications.cancelScheduledNotificationAsync(`${group}/${key}`);
+        if (!keptKeys.has(key)) {
+          await Notifications.cancelScheduledNotificationAsync(`${group}/${key}`);
+        }
       }
       // Pending entries are scheduled again, because Android still lists those that it has dropped.
-      for (const notification of selected) await scheduleNotification(group, notification);
+      for (const notification of selected) {
+        await scheduleNotification(group, notification);
+      }
       return { firstOmittedAt };
     },
     clearGroup,
@@ -109,15 +115,21 @@ export function createNotifications(platform: "android" | "ios"): NotificationSe
     subscribeToTaps(listener) {
       function handleResponse({ notification }: Notifications.NotificationResponse): void {
         const tapId = `${notification.request.identifier}@${notification.date}`;
-        if (tapId === lastTapId) return;
+        if (tapId === lastTapId) {
+          return;
+        }
         lastTapId = tapId;
         const { url } = getNotificationData(notification);
-        if (url) listener(url);
+        if (url) {
+          listener(url);
+        }
       }
 
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       const launchResponse = Notifications.getLastNotificationResponse();
-      if (launchResponse) handleResponse(launchResponse);
+      if (launchResponse) {
+        handleResponse(launchResponse);
+      }
       return () => subscription.remove();
     },
   };

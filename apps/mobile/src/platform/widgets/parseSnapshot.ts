@@ -45,7 +45,9 @@ function isSnapshot(value: unknown): value is WidgetSnapshot {
 
 /** Reads a stored snapshot. Never throws: text that is damaged or of another version is "unreadable". */
 export function parseSnapshot(storedText: string | null): WidgetSource {
-  if (storedText === null) return "signedOut";
+  if (storedText === null) {
+    return "signedOut";
+  }
   try {
     const value: unknown = JSON.parse(storedText);
     return isSnapshot(value) ? value : "unreadable";

@@ -10,11 +10,17 @@ export interface WidgetDay extends SnapshotDay {
 
 /** Selects the local day of `time` from `source`, or the reason that it cannot be shown. */
 export function selectDay(source: WidgetSource, time: WidgetTime): WidgetDay | "signedOut" | "outOfDate" {
-  if (source === "signedOut") return "signedOut";
-  if (source === "unreadable") return "outOfDate";
+  if (source === "signedOut") {
+    return "signedOut";
+  }
+  if (source === "unreadable") {
+    return "outOfDate";
+  }
   const { date, startAt: dayStart, endAt: dayEnd, lunchEndAt } = getLocalDay(time);
   const day = source.days[date];
-  if (!day) return "outOfDate";
+  if (!day) {
+    return "outOfDate";
+  }
 
   const events = source.timedEvents.filter(
     ({ startAt, endAt }) => startAt < dayEnd && (endAt > dayStart || startAt >= dayStart),
@@ -32,7 +38,9 @@ export function selectDay(source: WidgetSource, time: WidgetTime): WidgetDay | "
 export function getNextChange(source: WidgetSource, time: WidgetTime): number {
   const day = selectDay(source, time);
   const { lunchEndAt, endAt: midnight } = getLocalDay(time);
-  if (typeof day === "string") return midnight;
+  if (typeof day === "string") {
+    return midnight;
+  }
   const eventEnds = day.remainingEvents.map(({ endAt }) => endAt);
   return Math.min(day.nextMeal === "lunch" ? lunchEndAt : midnight, ...eventEnds);
 }

@@ -27,7 +27,9 @@ let cachedDay: LocalDay | undefined;
 
 export function getLocalDay({ now, formatter }: WidgetTime): LocalDay {
   const { timeZone } = formatter.region;
-  if (cachedDay?.timeZone === timeZone && cachedDay.startAt <= now && now < cachedDay.endAt) return cachedDay;
+  if (cachedDay?.timeZone === timeZone && cachedDay.startAt <= now && now < cachedDay.endAt) {
+    return cachedDay;
+  }
   const date = convertToDate(now, timeZone);
   cachedDay = {
     date,

@@ -38,8 +38,11 @@ function scheduleNextUpdate(source: WidgetSource): Promise<void> {
 export function createAndroidWidgets(): WidgetService {
   return {
     async writeSnapshot(snapshot) {
-      if (snapshot) await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(snapshot));
-      else await AsyncStorage.removeItem(STORAGE_KEY);
+      if (snapshot) {
+        await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(snapshot));
+      } else {
+        await AsyncStorage.removeItem(STORAGE_KEY);
+      }
       const source = snapshot ?? "signedOut";
       for (const widgetName of WIDGET_NAMES) {
         await requestWidgetUpdate({ widgetName, renderWidget: (info) => renderSource(source, info) });
@@ -48,7 +51,9 @@ export function createAndroidWidgets(): WidgetService {
     },
     registerHandler() {
       registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
-        if (widgetAction === "WIDGET_DELETED") return;
+        if (widgetAction === "WIDGET_DELETED") {
+          return;
+        }
         const source = await readSource();
         renderWidget(renderSource(source, widgetInfo));
         await scheduleNextUpdate(source);

@@ -40,7 +40,9 @@ function renderText(node: TextNode, key: number, { scheme, scale }: Appearance):
       }}
     />
   );
-  if (node.width !== "fill") return text;
+  if (node.width !== "fill") {
+    return text;
+  }
   return (
     <FlexWidget key={key} style={{ flex: 1, width: 0 }}>
       {text}

@@ -70,10 +70,14 @@ function buildSnapshotTimeline(name: WidgetName, source: WidgetSource, start: Wi
   for (;;) {
     const layouts = buildLayouts(name, source, time);
     const json = JSON.stringify(layouts);
-    if (json !== previousJson) entries.push(createEntry(time, layouts));
+    if (json !== previousJson) {
+      entries.push(createEntry(time, layouts));
+    }
     previousJson = json;
     // The signed-out and out-of-date states last until the next snapshot.
-    if (typeof selectDay(source, time) === "string") return entries;
+    if (typeof selectDay(source, time) === "string") {
+      return entries;
+    }
     const now =
       entries.length < MAX_INTRADAY_ENTRY_COUNT ? getNextChange(source, time) : getLocalDay(time).endAt;
     time = { ...time, now };
@@ -82,7 +86,9 @@ function buildSnapshotTimeline(name: WidgetName, source: WidgetSource, start: Wi
 
 /** Returns an entry for `start`, and one for each later instant at which the widget's content changes. */
 export function buildTimeline(name: WidgetName, source: WidgetSource, start: WidgetTime): TimelineEntry[] {
-  if (name === "DateWidget") return buildDateTimeline(start);
+  if (name === "DateWidget") {
+    return buildDateTimeline(start);
+  }
   // The end of an event changes nothing in the meal widget.
   const isEventFree = name === "MealWidget" && typeof source !== "string";
   return buildSnapshotTimeline(name, isEventFree ? { ...source, timedEvents: [] } : source, start);

@@ -39,8 +39,11 @@ export function renderIosWidget(props: Partial<IosWidgetProps>, environment: Wid
       lineLimit(node.maxLines),
       minimumScaleFactor(node.width === "fill" ? 1 : 0.8),
     ];
-    if (node.width === "fill") modifiers.push(frame({ maxWidth: unbounded, alignment: "leading" }));
-    else if (node.width) modifiers.push(frame({ width: node.width, alignment: "leading" }));
+    if (node.width === "fill") {
+      modifiers.push(frame({ maxWidth: unbounded, alignment: "leading" }));
+    } else if (node.width) {
+      modifiers.push(frame({ width: node.width, alignment: "leading" }));
+    }
     return (
       <Text key={key} modifiers={modifiers}>
         {node.text}

@@ -73,7 +73,9 @@ export function buildEventsLayout(source: WidgetSource, time: WidgetTime, size: 
   const isWide = size.width >= MIN_WIDE_WIDTH;
   const frame = { header: buildHeader(0, isWide), heading: strings.today, size };
   const day = selectDay(source, time);
-  if (typeof day === "string") return buildMessageLayout({ ...frame, message: strings[day], url: HOME_URL });
+  if (typeof day === "string") {
+    return buildMessageLayout({ ...frame, message: strings[day], url: HOME_URL });
+  }
 
   const eventCount = day.allDayEvents.length + day.remainingEvents.length;
   if (eventCount === 0) {

@@ -74,11 +74,19 @@ function buildOneMealLayout(heading: string, name: string, size: WidgetSize): Wi
 export function buildMealLayout(source: WidgetSource, time: WidgetTime, size: WidgetSize): WidgetLayout {
   const frame = { header: buildHeader(strings.meals), heading: strings.meals, size };
   const day = selectDay(source, time);
-  if (typeof day === "string") return buildMessageLayout({ ...frame, message: strings[day], url: HOME_URL });
+  if (typeof day === "string") {
+    return buildMessageLayout({ ...frame, message: strings[day], url: HOME_URL });
+  }
 
-  if (size.width >= MIN_WIDTH_FOR_BOTH && (day.lunch || day.dinner)) return buildBothMealsLayout(day, size);
-  if (day.nextMeal === "lunch" && day.lunch) return buildOneMealLayout(strings.lunch, day.lunch, size);
-  if (day.dinner) return buildOneMealLayout(strings.dinner, day.dinner, size);
+  if (size.width >= MIN_WIDTH_FOR_BOTH && (day.lunch || day.dinner)) {
+    return buildBothMealsLayout(day, size);
+  }
+  if (day.nextMeal === "lunch" && day.lunch) {
+    return buildOneMealLayout(strings.lunch, day.lunch, size);
+  }
+  if (day.dinner) {
+    return buildOneMealLayout(strings.dinner, day.dinner, size);
+  }
   const message = day.nextMeal === "lunch" ? strings.noLunch : strings.noDinner;
   return buildMessageLayout({ ...frame, message, url: MEALS_URL });
 }
