@@ -57,23 +57,18 @@ export function updateView(view: RecordsView, updates: readonly RecordUpdate[]):
     writeRecord(reference.type, reference.id, record, record?.deleted === false);
   }
 
-  const updatedTypes = new Set(updates.map(({ reference }) => reference.type));
   for (const { childType, field, parentType } of PARENT_REFERENCES) {
-    if (!updatedTypes.has(childType) && !updatedTypes.has(parentType)) {
-      continue;
-    }
     const hasParent = (record: StoredRecord): boolean =>
       !record[field] || visible.tables[parentType]?.has(record[field] as string) === true;
-    hidden.tables[childType]?.forEach((record) => {
-      if (!record.deleted && hasParent(record)) {
-        writeRecord(childType, record.id, record, true);
-      }
-    });
-    visible.tables[childType]?.forEach((record) => {
-      if (!hasParent(record)) {
-        writeRecord(childType, record.id, record, false);
-      }
-    });
+    const hasVisibilityChanged = ({ reference: { type, id } }: RecordUpdate): boolean =>
+      type === parentType && view.records[parentType].has(id) !== visible.tables[parentType]?.has(id);
+    // Most edits show or hide no parent, and then only the updated records need checking.
+    const children = updates.some(hasVisibilityChanged)
+      ? [...(hidden.tables[childType]?.values() ?? []), ...(visible.tables[childType]?.values() ?? [])]
+      : updates.flatMap(({ record }) => (record?.type === childType ? record : []));
+    for (const record of children) {
+      writeRecord(childType, record.id, record, !record.deleted && hasParent(record));
+    }
   }
 
   return {

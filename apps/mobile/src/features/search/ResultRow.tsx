@@ -8,7 +8,7 @@ import { useRecords } from "../sync";
 
 import { describeResult } from "./describeResult";
 import { findExcerpt, splitAtMatches } from "./highlights";
-import { getSearchTexts, type SearchRecord } from "./search";
+import { getSearchTexts, type SearchRecord } from "./searchIndex";
 
 export function ResultRow({
   record,
@@ -59,5 +59,5 @@ function HighlightedText({ text, terms }: { text: string; terms: readonly string
 }
 
 const useStyles = createStyles((colors) => ({
-  match: { color: colors.text, backgroundColor: colors.warningTint },
+  match: { color: colors.warning, backgroundColor: colors.warningTint },
 }));

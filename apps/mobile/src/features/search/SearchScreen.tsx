@@ -7,14 +7,8 @@ import { useToday } from "../session";
 import { useRecords } from "../sync";
 
 import { ResultRow } from "./ResultRow";
-import {
-  parseQuery,
-  prepareSearch,
-  type SearchGroup,
-  type SearchRecord,
-  searchRecords,
-  type SearchType,
-} from "./search";
+import { parseQuery, prepareSearch, type SearchGroup, searchRecords } from "./search";
+import type { SearchRecord, SearchType } from "./searchIndex";
 import { strings } from "./strings";
 
 const COLLAPSED_ROW_COUNT = 5;

@@ -8,7 +8,7 @@ import type { Route } from "../../common/navigation";
 import { formatExpiry } from "../inventory/logic";
 import { findRelevantOccurrence } from "../schedule/logic";
 
-import type { SearchRecord } from "./search";
+import type { SearchRecord } from "./searchIndex";
 import { strings } from "./strings";
 
 interface ResultDescription {

@@ -1,7 +1,10 @@
+import fc from "fast-check";
+
 import { buildRecord, buildRecords, buildSchedule, TODAY } from "../../../test/records";
 
 import { findExcerpt, splitAtMatches } from "./highlights";
-import { getSearchTexts, parseQuery, searchRecords } from "./search";
+import { parseQuery, searchRecords } from "./search";
+import { getSearchTexts } from "./searchIndex";
 
 function findTitles(records, query) {
   return searchRecords(buildRecords(records), parseQuery(query), TODAY).flatMap((group) =>
@@ -84,4 +87,29 @@ test("starts an excerpt shortly before a late match", () => {
   const body = "Boiler\nWhen the radiators stay cold for a long time, reset the heat pump";
 
   expect(findExcerpt("Heating", [body], ["pump"])).toBe("…reset the heat pump");
+});
+
+test("finds exactly the records that contain every word, also after an edit", () => {
+  const word = fc.string({ unit: fc.constantFrom(..."abc"), minLength: 2, maxLength: 4 });
+  const titles = fc.array(word, { minLength: 200, maxLength: 300 });
+
+  fc.assert(
+    fc.property(
+      titles,
+      fc.array(word, { minLength: 1, maxLength: 2 }),
+      word,
+      (allTitles, terms, newTitle) => {
+        const tasks = allTitles.map((title) => buildRecord("task", { title }));
+        findTitles(tasks, terms.join(" "));
+
+        tasks[150] = { ...tasks[150], title: newTitle };
+
+        const expected = tasks
+          .map(({ title }) => title)
+          .filter((title) => terms.every((term) => title.includes(term)));
+        expect(findTitles(tasks, terms.join(" ")).sort()).toEqual(expected.sort());
+      },
+    ),
+    { seed: 8 },
+  );
 });
