@@ -22,7 +22,11 @@ function applyTextScale(scale: number): void {
   function readFont(element: HTMLElement) {
     const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
     let fiber = element[Object.keys(element).find((key) => key.startsWith("__reactFiber"))];
-    for (let depth = 0; depth < 4 && fiber && !fiber.memoizedProps?.maxFontSizeMultiplier; depth++) {
+    for (
+      let depth = 0;
+      depth < (element.tagName === "SPAN" ? 16 : 4) && fiber && !fiber.memoizedProps?.maxFontSizeMultiplier;
+      depth++
+    ) {
       fiber = fiber.return;
     }
     const limit = /ionicons/i.test(fontFamily) ? 1 : (fiber?.memoizedProps?.maxFontSizeMultiplier ?? 1);

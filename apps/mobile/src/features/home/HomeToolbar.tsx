@@ -1,5 +1,14 @@
 import { radii, sizes, spacing } from "@mantel/theme";
-import { createStyles, Icon, IconButton, Inline, Text, Touchable, useOverlays } from "@mantel/ui";
+import {
+  createStyles,
+  Icon,
+  IconButton,
+  Inline,
+  Text,
+  Touchable,
+  useIsCramped,
+  useOverlays,
+} from "@mantel/ui";
 import type { ReactElement } from "react";
 
 import { useAppNavigation } from "../../common/navigation";
@@ -12,6 +21,7 @@ export function HomeToolbar(): ReactElement {
   const navigation = useAppNavigation();
   const { showMenu } = useOverlays();
   const records = useRecords();
+  const isCramped = useIsCramped();
   const styles = useStyles();
   const { add } = strings;
 
@@ -58,7 +68,7 @@ export function HomeToolbar(): ReactElement {
       >
         <Icon name="search" size={20} />
         <Text color="textMuted" numberOfLines={1}>
-          {strings.search}
+          {isCramped ? strings.shortSearch : strings.search}
         </Text>
       </Touchable>
       <IconButton icon="card-outline" label={strings.cards} onPress={() => navigation.navigate("Cards")} />

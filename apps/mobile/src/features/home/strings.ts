@@ -7,6 +7,7 @@ export const strings = {
   remainingCount: (count: number) => formatCount(count, "thing"),
   moreTasks: (count: number) => `${formatCount(count, "more task")}`,
   search: "Search everything",
+  shortSearch: "Search",
   cards: "Cards",
   add: {
     label: "Add",

@@ -14,12 +14,17 @@ export function ReliabilityRow(): ReactElement {
   const problemCount = useReminderState(
     ({ status, hasFailed }) => listFailedChecks(status ?? {}).length + Number(hasFailed),
   );
+  const isChecked = useReminderState(({ status }) => Boolean(status));
   return (
     <Row
       icon="notifications-outline"
       title={strings.reliability.title}
       trailing={
-        problemCount > 0 ? <Badge label={strings.reliability.badge(problemCount)} tone="warning" /> : null
+        problemCount > 0 ? (
+          <Badge label={strings.reliability.badge(problemCount)} tone="warning" />
+        ) : isChecked ? (
+          <Badge label={strings.reliability.passedBadge} tone="secondary" />
+        ) : null
       }
       hasChevron
       onPress={() => navigation.navigate("NotificationReliability")}

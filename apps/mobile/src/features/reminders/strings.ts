@@ -139,6 +139,7 @@ export const strings = {
       title: "Reminders couldn’t be set",
       message: "Some won’t ring on this phone. Tap to try again.",
     },
+    passedBadge: "All set",
     badge: (count: number) => `${count} to fix`,
     fix: "Fix",
     fixLabel: (title: string) => `Fix: ${title}`,

@@ -83,7 +83,8 @@ export function listTimings(schedule: Schedule, range: DateRange, timeZone: stri
 
 /**
  * Returns the occurrences that cover a day of `range` in the event's own zone, in order:
- * ISO instants for a timed event, and inclusive dates for an all-day one.
+ * ISO instants for a timed event, and inclusive dates for an all-day one. It is the plain-value form of
+ * `listTimings`, through which Home, the calendar, widgets and reminders all expand.
  */
 export function expandOccurrences(schedule: Schedule, range: DateRange): { start: string; end: string }[] {
   return listTimings(schedule, range, schedule.time_zone ?? "UTC").map((timing) =>
