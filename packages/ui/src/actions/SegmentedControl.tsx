@@ -37,6 +37,7 @@ export function SegmentedControl<Value extends string>({
                 weight={isSelected ? "bold" : "semibold"}
                 color={isSelected ? "text" : "textMuted"}
                 align="center"
+                maxFontSizeMultiplier={1.6}
               >
                 {labels[option]}
               </Text>

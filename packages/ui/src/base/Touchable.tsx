@@ -12,7 +12,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
       role="button"
       disabled={disabled}
       {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { sizes, spacing } from "@mantel/theme";
+import { sizes, spacing, type Tone } from "@mantel/theme";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,6 +7,8 @@ import { Text } from "../base/Text";
 import { createStyles, type Foreground } from "../base/theme";
 import { Touchable } from "../base/Touchable";
 import { useIsCramped } from "../layout/useIsCramped";
+
+import { Badge } from "./Badge";
 
 export interface RowProps {
   title: ReactNode;
@@ -21,6 +23,8 @@ export interface RowProps {
   leading?: ReactNode;
   /** Muted text before `trailing`. */
   value?: string;
+  /** A status before `trailing`, which moves under the title when there is no room for it. */
+  badge?: { label: string; tone: Tone };
   trailing?: ReactNode;
   hasChevron?: boolean;
   /** Controls stand outside the pressable area, because screen readers cannot reach a nested control. */
@@ -73,9 +77,12 @@ export function DeleteRow({ label, onPress }: { label: string; onPress: () => vo
 }
 
 function RowContent(props: RowProps): ReactElement {
-  const { icon, titleColor } = props;
+  const { icon } = props;
+  const titleColor = props.isDisabled ? "textMuted" : props.titleColor;
   // A narrow screen or large text leaves no room for a value beside the title.
-  const isValueBelow = useIsCramped() && !props.subtitle;
+  const isCramped = useIsCramped();
+  const badge = props.badge && <Badge {...props.badge} />;
+  const isValueBelow = isCramped && !props.subtitle;
   const [subtitle, value] = isValueBelow ? [props.value, undefined] : [props.subtitle, props.value];
   const styles = useStyles();
   return (
@@ -100,6 +107,7 @@ function RowContent(props: RowProps): ReactElement {
               </Text>
             )
           : subtitle}
+        {isCramped && badge ? <View style={styles.badgeBelow}>{badge}</View> : null}
       </View>
       {value ? (
         <View style={styles.value}>
@@ -108,6 +116,7 @@ function RowContent(props: RowProps): ReactElement {
           </Text>
         </View>
       ) : null}
+      {isCramped ? null : badge}
       {props.trailing}
       {props.hasChevron ? <Icon name="chevron-forward" size={18} /> : null}
     </>
@@ -118,6 +127,8 @@ const useStyles = createStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", backgroundColor: colors.surface },
   highlighted: { backgroundColor: colors.primaryTint },
   content: {
+    // A disabled row is not dimmed, because its subtitle gives the reason.
+    opacity: 1,
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
@@ -138,5 +149,6 @@ const useStyles = createStyles((colors) => ({
   },
   texts: { flex: 1 },
   titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  badgeBelow: { alignItems: "flex-start", paddingTop: spacing.xs },
   value: { maxWidth: "45%" },
 }));

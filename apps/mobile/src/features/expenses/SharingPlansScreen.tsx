@@ -1,4 +1,4 @@
-import { Badge, EmptyState, IconTile, Row, RowGroup, StatusLine } from "@mantel/ui";
+import { EmptyState, IconTile, Row, RowGroup, StatusLine } from "@mantel/ui";
 import type { ReactElement } from "react";
 
 import type { ScreenProps } from "../../common/navigation";
@@ -50,10 +50,10 @@ export function SharingPlansScreen({ navigation }: ScreenProps<"SharingPlans">):
               leading={<IconTile icon="pie-chart" tone="primary" />}
               title={name}
               subtitle={describeWeights(weights)}
-              trailing={
-                listRemovedMembers(weights, members).length > 0 ? (
-                  <Badge tone="warning" label={labels.needsEditing} />
-                ) : null
+              badge={
+                listRemovedMembers(weights, members).length > 0
+                  ? { tone: "warning", label: labels.needsEditing }
+                  : undefined
               }
               hasChevron={isOwner}
               onPress={isOwner ? () => openEditor(id) : undefined}

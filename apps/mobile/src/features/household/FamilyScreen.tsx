@@ -1,6 +1,5 @@
 import type { MemberRecord } from "@mantel/sync";
 import {
-  Badge,
   Button,
   Card,
   IconTile,
@@ -93,7 +92,7 @@ function MemberRow({ member }: { member: MemberRecord }): ReactElement {
       leading={<MemberAvatar member={member} size="medium" />}
       title={member.display_name}
       subtitle={isSelf ? family.you : hasAccount ? family.hasAccount : family.noAccount}
-      trailing={member.id === owner_id ? <Badge label={family.owner} tone="secondary" /> : null}
+      badge={member.id === owner_id ? { label: family.owner, tone: "secondary" } : undefined}
       hasChevron={onPress !== undefined}
       onPress={onPress}
     />

@@ -1,6 +1,6 @@
 import { limits } from "@mantel/api";
 import { type InventoryItemRecord, updateRecord } from "@mantel/sync";
-import { Badge, Icon, IconTile, Row, Stepper, SwipeToDelete, Text } from "@mantel/ui";
+import { Icon, IconTile, Row, Stepper, SwipeToDelete, Text } from "@mantel/ui";
 import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 
@@ -79,7 +79,7 @@ export function MedicineRow({ item }: { item: InventoryItemRecord }): ReactEleme
     <Row
       leading={<Icon name="medkit-outline" size={24} color={tone} />}
       title={item.name}
-      trailing={item.expiry ? <Badge tone={tone} label={describeDaysLeft(item.expiry, today)} /> : null}
+      badge={item.expiry ? { tone, label: describeDaysLeft(item.expiry, today) } : undefined}
       onPress={() => navigation.navigate("InventoryEditor", { itemId: item.id })}
     />
   );

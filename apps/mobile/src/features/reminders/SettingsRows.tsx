@@ -1,5 +1,5 @@
 import { updateRecord } from "@mantel/sync";
-import { Badge, Row, SwitchRow } from "@mantel/ui";
+import { Row, SwitchRow } from "@mantel/ui";
 import type { ReactElement } from "react";
 
 import { useAppNavigation } from "../../common/navigation";
@@ -19,12 +19,12 @@ export function ReliabilityRow(): ReactElement {
     <Row
       icon="notifications-outline"
       title={strings.reliability.title}
-      trailing={
-        problemCount > 0 ? (
-          <Badge label={strings.reliability.badge(problemCount)} tone="warning" />
-        ) : isChecked ? (
-          <Badge label={strings.reliability.passedBadge} tone="secondary" />
-        ) : null
+      badge={
+        problemCount > 0
+          ? { label: strings.reliability.badge(problemCount), tone: "warning" }
+          : isChecked
+            ? { label: strings.reliability.passedBadge, tone: "secondary" }
+            : undefined
       }
       hasChevron
       onPress={() => navigation.navigate("NotificationReliability")}

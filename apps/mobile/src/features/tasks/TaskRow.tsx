@@ -1,5 +1,5 @@
 import type { TaskRecord } from "@mantel/sync";
-import { Badge, Checkbox, Icon, Row, type RowProps, SwipeToDelete, Text } from "@mantel/ui";
+import { Checkbox, Icon, Row, type RowProps, SwipeToDelete, Text } from "@mantel/ui";
 import type { ReactElement } from "react";
 
 import { convertToDate, countDaysBetween } from "../../common/dates";
@@ -62,7 +62,7 @@ export function CompactTaskRow({ task }: { task: TaskRecord }): ReactElement {
     return (
       <BaseTaskRow
         task={task}
-        trailing={<Badge tone="danger" label={strings.daysLate(countDaysBetween(task.due_date, today))} />}
+        badge={{ tone: "danger", label: strings.daysLate(countDaysBetween(task.due_date, today)) }}
       />
     );
   }
@@ -76,9 +76,8 @@ export function CompactTaskRow({ task }: { task: TaskRecord }): ReactElement {
 
 function BaseTaskRow({
   task,
-  trailing,
   ...props
-}: { task: TaskRecord } & Pick<RowProps, "subtitle" | "value" | "trailing">): ReactElement {
+}: { task: TaskRecord } & Pick<RowProps, "subtitle" | "value" | "badge">): ReactElement {
   const navigation = useAppNavigation();
   const toggleTask = useTaskToggle();
   const assignee = findCurrentMember(useTable("member"), task.assignee_id);
@@ -90,13 +89,8 @@ function BaseTaskRow({
       titleColor={task.done ? "textMuted" : "text"}
       isTitleStruck={task.done}
       titleAccessory={task.recurrence_rule ? <Icon name="repeat" size={16} /> : null}
-      value={props.value ?? (assignee || trailing ? undefined : strings.anyone)}
-      trailing={
-        <>
-          {trailing}
-          {assignee ? <MemberAvatar member={assignee} /> : null}
-        </>
-      }
+      value={props.value ?? (assignee || props.badge ? undefined : strings.anyone)}
+      trailing={assignee ? <MemberAvatar member={assignee} /> : null}
       onPress={() => navigation.navigate("TaskEditor", { taskId: task.id })}
     />
   );
