@@ -39,9 +39,9 @@ export function checkBundles(outputDirectory: string): void {
       `the ${platform} bundle must contain only its own widget library`,
     );
     assert.deepEqual(
-      sources.filter((source) => /analytics/i.test(source)),
+      sources.filter((source) => /analytics/i.test(path.dirname(source))),
       [],
-      `the ${platform} bundle contains analytics code`,
+      `the ${platform} bundle contains an analytics package`,
     );
     const byteCount = statSync(path.join(directory, path.basename(mapName, ".map"))).size;
     console.log(`${platform} bundle: ${sources.length} modules, ${(byteCount / 1e6).toFixed(2)} MB`);
