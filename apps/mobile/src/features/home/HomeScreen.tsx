@@ -19,6 +19,8 @@ import { strings } from "./strings";
 
 // More would push the next event off the screen.
 const MAX_FINISHED_ROW_COUNT = 2;
+// A household with this many events and one account has chosen not to invite anyone.
+const SETTLED_EVENT_COUNT = 10;
 
 export function HomeScreen(): ReactElement {
   const records = useRecords();
@@ -35,7 +37,8 @@ export function HomeScreen(): ReactElement {
   const finishedCount = todayEntries.length - unfinishedEntries.length;
   const isCollapsed = finishedCount > MAX_FINISHED_ROW_COUNT && expandedDate !== today;
   const hasEvents = records.event.size > 0;
-  const isAlone = useCurrentMembers().length === 1;
+  const isOnlyAccount = useCurrentMembers().filter((member) => member.user_id !== null).length === 1;
+  const isGettingStarted = !hasEvents || (isOnlyAccount && records.event.size < SETTLED_EVENT_COUNT);
 
   return (
     <Screen toolbar={<HomeToolbar />}>
@@ -74,7 +77,7 @@ export function HomeScreen(): ReactElement {
         </Section>
       ) : null}
       {hasEvents || countRemaining(data) > 0 ? <RemainingSection data={data} /> : null}
-      {!hasEvents || isAlone ? <GetStarted /> : null}
+      {isGettingStarted ? <GetStarted /> : null}
     </Screen>
   );
 }

@@ -43,3 +43,12 @@ test("folds three finished events into one row", async () => {
 
   expect(screen.getByRole("button", { name: "Show 3 finished" })).toBeOnTheScreen();
 });
+
+test("keeps suggesting an invitation after a child and an event are added", async () => {
+  const prepare = ({ household: { ben, id } }) =>
+    ben.api.request("post", "/api/households/{household_id}/leave", { path: { household_id: id } });
+
+  await renderApp({ changes: () => [buildChange("member"), buildChange("event")], prepare });
+
+  expect(screen.getByRole("button", { name: /^Invite your family/ })).toBeOnTheScreen();
+});
