@@ -1,9 +1,6 @@
-import { readFileSync } from "node:fs";
-import path from "node:path";
+import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from "expo/config-plugins";
 
-import { IOSConfig, withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from "expo/config-plugins";
-
-const INTENT_FILE = "SnoozeAlarmIntent.swift";
+import { withAppSourceFile } from "./withAppSourceFile";
 
 /** The iOS half of the alarm module's setup. Gradle merges the Android half from the module's manifest. */
 const withAlarms: ConfigPlugin = (config) => {
@@ -16,11 +13,7 @@ const withAlarms: ConfigPlugin = (config) => {
     mod.modResults["com.apple.developer.usernotifications.time-sensitive"] = true;
     return mod;
   });
-  return IOSConfig.XcodeProjectFile.withBuildSourceFile(config, {
-    filePath: INTENT_FILE,
-    contents: readFileSync(path.join(__dirname, INTENT_FILE), "utf8"),
-    overwrite: true,
-  });
+  return withAppSourceFile(config, "SnoozeAlarmIntent.swift");
 };
 
 export default withAlarms;

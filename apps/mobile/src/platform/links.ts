@@ -11,9 +11,20 @@ export interface Links {
 }
 
 export const links: Links = {
-  getInitialUrl: Linking.getInitialURL,
+  async getInitialUrl() {
+    // On iOS this resolves on the main queue, so a connecting scene has delivered its URL by then.
+    const launchUrl = await Linking.getInitialURL();
+    // An iOS runtime can be older than its scene, and `launchUrl` is then not the URL that opened the app.
+    const url = Platform.OS === "ios" ? Linking.getLinkingURL() : launchUrl;
+    Linking.clearInitialURL();
+    return url;
+  },
   subscribe(listener) {
-    const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
+    const subscription = Linking.addEventListener("url", ({ url }) => {
+      // Otherwise the next scene would open this URL again.
+      Linking.clearInitialURL();
+      listener(url);
+    });
     return () => subscription.remove();
   },
   async openMaps(location) {
