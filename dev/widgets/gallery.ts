@@ -1,11 +1,11 @@
 import { accentColors, type ColorScheme } from "@mantel/theme";
 
-import { buildTimeline, FAMILY_SIZES } from "../../apps/mobile/src/platform/widgets/ios/buildTimeline";
 import type { WidgetSize } from "../../apps/mobile/src/platform/widgets/layout/nodes";
 import type { WidgetName, WidgetSource } from "../../apps/mobile/src/platform/widgets/types";
 import type { WidgetTime } from "../../apps/mobile/src/platform/widgets/widgetTime";
 
 import { buildFontCss, drawAndroidTree, drawIosTree } from "./drawTrees";
+import { IOS_SIZES, loadIosTimeline } from "./iosTimeline";
 import { createAndroidEvaluator, createIosEvaluator } from "./nativeTrees";
 import { createTime, SAMPLE_SOURCES } from "./sampleSnapshots";
 
@@ -60,9 +60,9 @@ export function drawAndroidGallery(source: WidgetSource, scheme: ColorScheme, fo
 }
 
 /** A home screen with the three iOS widgets in every supported family. */
-export function drawIosGallery(source: WidgetSource, colorScheme: ColorScheme): string {
+export function drawIosGallery(source: WidgetSource, colorScheme: ColorScheme, sizes = IOS_SIZES): string {
   const evaluate = createIosEvaluator();
-  const placements: [WidgetName, keyof typeof FAMILY_SIZES][] = [
+  const placements: [WidgetName, keyof typeof IOS_SIZES][] = [
     ["DateWidget", "small"],
     ["MealWidget", "small"],
     ["EventsWidget", "medium"],
@@ -71,10 +71,9 @@ export function drawIosGallery(source: WidgetSource, colorScheme: ColorScheme): 
   ];
   return drawPage(
     placements.map(([name, family]) => {
-      const props = buildTimeline(name, source, getSampleTime(source))[0]?.props ?? {};
-      const widgetFamily = family === "small" ? "systemSmall" : "systemMedium";
-      const tree = evaluate(props, { widgetFamily, colorScheme, widgetContentMargins: {} });
-      return drawCell(FAMILY_SIZES[family], drawIosTree(tree));
+      const props = loadIosTimeline(name, source, getSampleTime(source), sizes[family])[0]?.props ?? {};
+      const tree = evaluate(props, { colorScheme, widgetContentMargins: {} });
+      return drawCell(sizes[family], drawIosTree(tree));
     }),
   );
 }

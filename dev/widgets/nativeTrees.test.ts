@@ -1,8 +1,8 @@
 import { accentColors, colors } from "@mantel/theme";
 
-import { buildTimeline } from "../../apps/mobile/src/platform/widgets/ios/buildTimeline";
 import { WIDGET_NAMES } from "../../apps/mobile/src/platform/widgets/types";
 
+import { IOS_SIZES, loadIosTimeline } from "./iosTimeline";
 import { createAndroidEvaluator, createIosEvaluator } from "./nativeTrees";
 import { createTime, SAMPLE_TIME, SAMPLE_SOURCES } from "./sampleSnapshots";
 
@@ -18,10 +18,17 @@ function buildAndroidTree(name, { source = SAMPLE_SOURCES.planned, scheme = "lig
   return evaluateAndroid({ name, source, time: SAMPLE_TIME, size, fontScale: 1, ...overrides }, scheme);
 }
 
-function buildIosTree(name, { source = SAMPLE_SOURCES.planned, scheme = "light", ...overrides } = {}) {
-  const widgetFamily = name === "EventsWidget" ? "systemMedium" : "systemSmall";
-  const [{ props }] = buildTimeline(name, source, SAMPLE_TIME);
-  return evaluateIos(props, { widgetFamily, colorScheme: scheme, widgetContentMargins: {}, ...overrides });
+function buildIosTree(
+  name,
+  { source = SAMPLE_SOURCES.planned, time = SAMPLE_TIME, scheme = "light", ...overrides } = {},
+) {
+  const [{ props }] = loadIosTimeline(
+    name,
+    source,
+    time,
+    IOS_SIZES[name === "EventsWidget" ? "medium" : "small"],
+  );
+  return evaluateIos(props, { colorScheme: scheme, widgetContentMargins: {}, ...overrides });
 }
 
 describe.each([
@@ -98,17 +105,14 @@ describe("iOS", () => {
     expect(findModifier(tree, "background").style.color).toBe(colors.light.surface);
   });
 
-  test("asks for an update, and shows no wrong time, after a change of time zone", () => {
-    const timeBeforeTravel = createTime("2027-03-23T09:20", { timeZone: "America/New_York" });
-    const [{ props }] = buildTimeline("EventsWidget", SAMPLE_SOURCES.planned, timeBeforeTravel);
+  test("draws the times of the new zone after a change of time zone", () => {
+    const time = createTime("2027-03-23T14:20", { timeZone: "America/New_York" });
 
-    const tree = evaluateIos(props, { widgetFamily: "systemMedium", colorScheme: "light" });
-
-    expect(listTexts(tree)).toEqual(["Open Mantel to update"]);
+    expect(listTexts(buildIosTree("EventsWidget", { time })).slice(2, 4)).toEqual(["10:00", "Dentist"]);
   });
 
   test("asks for an update when WidgetKit passes no props", () => {
-    const tree = evaluateIos({}, { widgetFamily: "systemSmall", colorScheme: "light" });
+    const tree = evaluateIos({}, { colorScheme: "light" });
 
     expect(listTexts(tree)).toEqual(["Open Mantel to update"]);
   });

@@ -84,7 +84,6 @@ function readIosRuntime(): string {
 }
 
 export interface IosEnvironment {
-  widgetFamily: "systemSmall" | "systemMedium";
   colorScheme: ColorScheme;
   /** Absent before iOS 17. */
   widgetContentMargins?: object;

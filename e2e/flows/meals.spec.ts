@@ -1,7 +1,7 @@
 import { addDays, getWeekRange } from "../../apps/mobile/src/common/dates";
-import { buildTimeline } from "../../apps/mobile/src/platform/widgets/ios/buildTimeline";
 import { buildChange } from "../../apps/mobile/test/records";
 import { getPicturePath } from "../../dev/demo/meals";
+import { loadIosTimeline } from "../../dev/widgets/iosTimeline";
 import { createAndroidEvaluator, createIosEvaluator } from "../../dev/widgets/nativeTrees";
 import { createTime } from "../../dev/widgets/sampleSnapshots";
 import { getField, getText, openTab, pressButton, restartApp, setOffline } from "../support/actions";
@@ -70,10 +70,7 @@ test("acceptance 4: a recipe dragged onto Tuesday dinner fills the slot and Tues
     const size = { width: 163, height: 163 };
     return [
       evaluateAndroid({ name: "MealWidget", source, time, size, fontScale: 1 }, "light"),
-      evaluateIos(buildTimeline("MealWidget", source, time)[0].props, {
-        widgetFamily: "systemSmall",
-        colorScheme: "light",
-      }),
+      evaluateIos(loadIosTimeline("MealWidget", source, time)[0].props, { colorScheme: "light" }),
     ].map((tree) => JSON.stringify(tree).includes("Veggie tacos"));
   }
   expect(getWidgetTrees(tuesday)).toEqual([true, true]);

@@ -6,6 +6,8 @@ import { getText, openTab, pressButton } from "../support/actions";
 import { captureScreen } from "../support/capture";
 import { test } from "../support/fixtures";
 
+const LARGE_IPHONE_SIZES = { small: { width: 158, height: 158 }, medium: { width: 338, height: 158 } };
+
 for (const [state, source] of Object.entries(SAMPLE_SOURCES)) {
   test(`widget trees, ${state}`, async ({ page }) => {
     const galleries = {
@@ -14,6 +16,7 @@ for (const [state, source] of Object.entries(SAMPLE_SOURCES)) {
       [`android-${state}.large-text`]: drawAndroidGallery(source, "light", 2),
       [`ios-${state}.light`]: drawIosGallery(source, "light"),
       [`ios-${state}.dark`]: drawIosGallery(source, "dark"),
+      [`ios-${state}.large-phone`]: drawIosGallery(source, "light", LARGE_IPHONE_SIZES),
     };
     for (const [name, html] of Object.entries(galleries)) {
       await page.setContent(html);

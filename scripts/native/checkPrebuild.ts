@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { cpSync, existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { IOSConfig } from "expo/config-plugins";
+
 import { googleServicesFiles } from "../../apps/mobile/plugins/googleServices";
 import { WIDGET_NAMES } from "../../apps/mobile/src/platform/widgets/types";
 
@@ -15,6 +17,20 @@ function assertFile(file: string, included: string[] = [], excluded: string[] = 
   const text = readFileSync(file, "utf8").replace(/>\s+</g, "><");
   included.forEach((part) => assert.ok(text.includes(part), `${file} lacks ${part}`));
   excluded.forEach((part) => assert.ok(!text.includes(part), `${file} must not contain ${part}`));
+}
+
+/** Asserts that each of `expectedFiles`, written as "<file> in <phase>", is built once by the Xcode target. */
+function assertTargetFiles(root: string, targetName: string, expectedFiles: string[]): void {
+  const project = IOSConfig.XcodeUtils.getPbxproj(path.dirname(root));
+  const objects = Object.assign({}, ...Object.values<object>(project.hash.project.objects));
+  const [, target] = IOSConfig.Target.findNativeTargetByName(project, targetName);
+  const files: { comment: string }[] = target.buildPhases.flatMap(
+    ({ value }: { value: string }) => objects[value].files,
+  );
+  for (const expectedFile of expectedFiles) {
+    const count = files.filter(({ comment }) => comment === expectedFile).length;
+    assert.equal(count, 1, `target ${targetName} has "${expectedFile}" ${count} times`);
+  }
 }
 
 function checkAndroidProject(root: string): void {
@@ -61,20 +77,35 @@ function checkIosProject(root: string): void {
     ],
     ["NSMicrophoneUsageDescription", "<string>audio</string>"],
   );
-  assertFile(`${root}/Mantel/AppDelegate.swift`, ["ExpoReactNativeFactoryProvider"], ["startReactNative"]);
+  assertFile(
+    `${root}/Mantel/AppDelegate.swift`,
+    ["ExpoReactNativeFactoryProvider", "startReactHostIfSceneless()"],
+    ["startReactNative"],
+  );
   assertFile(
     `${root}/Mantel/Mantel.entitlements`,
     [APP_GROUP, "<key>com.apple.developer.usernotifications.time-sensitive</key><true/>"],
     ["aps-environment"],
   );
-  assertFile(`${root}/Mantel.xcodeproj/project.pbxproj`, [
+  assertTargetFiles(root, "Mantel", [
+    "BackgroundLaunch.swift in Sources",
     "SnoozeAlarmIntent.swift in Sources",
     "mantel_alarm.wav in Resources",
-    "ExpoWidgetsTarget.appex",
+    "ExpoWidgetsTarget.appex in Embed Foundation Extensions",
   ]);
+  assertTargetFiles(root, "ExpoWidgetsTarget", [
+    "SnapshotTimeline.swift in Sources",
+    "timeline.js in Resources",
+  ]);
+  assertFile(`${root}/ExpoWidgetsTarget/SnapshotTimeline.swift`, [
+    'objectForKeyedSubscript("MantelTimeline")',
+  ]);
+  assertFile(`${root}/ExpoWidgetsTarget/timeline.js`, ["var MantelTimeline="]);
   assertFile(`${root}/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements`, [APP_GROUP]);
   for (const name of WIDGET_NAMES) {
     assertFile(`${root}/ExpoWidgetsTarget/${name}.swift`, [
+      "SnapshotTimelineProvider(name: name)",
+      "SnapshotEntryView(entry: entry)",
       ".configurationDisplayName(",
       ".systemSmall",
       ".contentMarginsDisabled()",

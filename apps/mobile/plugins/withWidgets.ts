@@ -3,6 +3,8 @@ import type { Widget as AndroidWidget } from "react-native-android-widget";
 
 import type { WidgetName } from "../src/platform/widgets/types";
 
+import { withSnapshotTimeline } from "./withSnapshotTimeline";
+
 const UPDATE_PERIOD_MS = 30 * 60_000;
 const LIBRARY_IMAGE_PROVIDER = "com.reactnativeandroidwidget.RNWidgetImageProvider";
 
@@ -78,6 +80,7 @@ const withWidgets: ConfigPlugin = (config) => {
   return withPlugins(config, [
     withoutLibraryImageProvider,
     ["react-native-android-widget", { widgets: WIDGETS.map(toAndroidWidget) }],
+    withSnapshotTimeline,
     [
       "expo-widgets",
       { widgets: iosWidgets, bundleIdentifier: `${appId}.widgets`, groupIdentifier: `group.${appId}` },

@@ -1,7 +1,7 @@
 import { getAccentHex } from "@mantel/theme";
 
+import { loadIosTimeline } from "../../../../../dev/widgets/iosTimeline";
 import { buildRecord, buildRecords, buildSchedule, formatter, NOW, REGION } from "../../../test/records";
-import { buildTimeline } from "../../platform/widgets/ios/buildTimeline";
 import { buildWidgetLayout } from "../../platform/widgets/layout/buildWidgetLayout";
 import { parseSnapshot } from "../../platform/widgets/parseSnapshot";
 import { WIDGET_NAMES } from "../../platform/widgets/types";
@@ -15,10 +15,10 @@ const buildDinner = (date, free_text, recipe_id = null) =>
   buildRecord("meal_slot", { id: getMealSlotId(date, "dinner"), date, content: { recipe_id, free_text } });
 const weekly = { recurrence_rule: "FREQ=WEEKLY" };
 
-test("covers 14 days from the local date", () => {
+test("covers the day before the local date, and 14 days from it", () => {
   const dates = Object.keys(buildSnapshot([], Date.parse("2027-03-22T23:30:00Z")).days);
 
-  expect([dates.length, dates[0], dates.at(-1)]).toEqual([14, "2027-03-23", "2027-04-05"]);
+  expect([dates.length, dates[0], dates.at(-1)]).toEqual([15, "2027-03-22", "2027-04-05"]);
 });
 
 test("does not change during a day", () => {
@@ -58,6 +58,7 @@ test("lists an all-day event on each of its days", () => {
   ]);
 
   expect(Object.keys(days).filter((date) => days[date].allDayEvents.length > 0)).toEqual([
+    "2027-03-22",
     "2027-03-23",
     "2027-03-24",
   ]);
@@ -74,6 +75,7 @@ test("leaves out a cancelled occurrence", () => {
 
   expect(snapshot.timedEvents.map(({ startAt }) => new Date(startAt).toISOString())).toEqual([
     "2027-03-30T15:00:00.000Z",
+    "2027-04-06T15:00:00.000Z",
   ]);
 });
 
@@ -119,8 +121,9 @@ describe("with the app closed and offline for three days", () => {
   test("the iOS timeline has the right date, events and meal", () => {
     const labels = WIDGET_NAMES.map(
       (name) =>
-        buildTimeline(name, snapshot, { now: NOW, formatter }).findLast(({ date }) => date <= friday).props
-          .small.label,
+        loadIosTimeline(name, snapshot, { now: NOW, formatter }).findLast(
+          ({ timestamp }) => timestamp <= friday.getTime(),
+        ).props.layout.label,
     );
 
     expect(labels).toEqual(expectedLabels);

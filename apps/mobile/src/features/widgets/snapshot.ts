@@ -12,6 +12,8 @@ import { findMembers, getMemberTone } from "../members/logic";
 import { groupOccurrencesByDate, listOccurrences } from "../schedule/logic";
 
 const SNAPSHOT_DAY_COUNT = 14;
+/** Time zones differ by up to 26 hours, so elsewhere the last day can end two dates later. */
+const TRAILING_EVENT_DAY_COUNT = 2;
 const MAX_NAME_LENGTH = 12;
 
 /** Returns "Dani" or "Dani +2", short enough to leave the row to the title. */
@@ -33,11 +35,15 @@ function describeEvent(records: Records, event: EventRecord): SnapshotEvent {
   };
 }
 
-/** Returns what the widgets need for today and the following 13 days. It is the same all day. */
+/**
+ * Returns what the widgets need for 14 days from today, and for yesterday, which travel to the west can make
+ * today again. It is the same all day.
+ */
 export function buildWidgetSnapshot(records: Records, now: number, timeZone: string): WidgetSnapshot {
   const today = convertToDate(now, timeZone);
-  const range = { startDate: today, endDate: addDays(today, SNAPSHOT_DAY_COUNT - 1) };
-  const occurrences = listOccurrences(records, range, timeZone);
+  const range = { startDate: addDays(today, -1), endDate: addDays(today, SNAPSHOT_DAY_COUNT - 1) };
+  const eventRange = { ...range, endDate: addDays(range.endDate, TRAILING_EVENT_DAY_COUNT) };
+  const occurrences = listOccurrences(records, eventRange, timeZone);
   const allDayByDate = groupOccurrencesByDate(
     occurrences.filter(({ isAllDay }) => isAllDay),
     range,

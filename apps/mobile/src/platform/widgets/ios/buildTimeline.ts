@@ -1,50 +1,33 @@
-import { getOffsetMs, MINUTE_MS } from "../../../common/dates";
 import { buildWidgetLayout } from "../layout/buildWidgetLayout";
 import { buildDateLayout } from "../layout/dateLayout";
 import { buildMessageLayout, HOME_URL } from "../layout/messageLayout";
-import { WIDGET_PADDING, type WidgetLayout } from "../layout/nodes";
+import { WIDGET_PADDING, type WidgetLayout, type WidgetSize } from "../layout/nodes";
 import { getNextChange, selectDay } from "../selectDay";
 import { strings } from "../strings";
 import type { WidgetName, WidgetSource } from "../types";
 import { getLocalDay, type WidgetTime } from "../widgetTime";
 
-/** The smallest size of each family among the iPhones that the app supports. */
-export const FAMILY_SIZES = { small: { width: 148, height: 148 }, medium: { width: 321, height: 148 } };
-const DATE_DAY_COUNT = 60;
+const DATE_DAY_COUNT = 14;
 /** WidgetKit renders every entry at once within 30 MB. Past this count, only midnights get an entry. */
 const MAX_INTRADAY_ENTRY_COUNT = 40;
 
 export interface IosWidgetProps {
-  small: WidgetLayout;
-  /** Absent for a widget that has only the small family. */
-  medium?: WidgetLayout;
+  layout: WidgetLayout;
   padding: typeof WIDGET_PADDING;
-  /** The entry's instant and the offset that it was built for, as Date's getTimezoneOffset reports it. */
-  zone: { instant: number; offsetMinutes: number };
 }
 
 export interface TimelineEntry {
-  date: Date;
+  /** Epoch milliseconds. */
+  timestamp: number;
   props: IosWidgetProps;
 }
 
-type Layouts = Pick<IosWidgetProps, "small" | "medium">;
-
-function createEntry({ now, formatter }: WidgetTime, layouts: Layouts): TimelineEntry {
-  const zone = { instant: now, offsetMinutes: 0 - getOffsetMs(formatter.region.timeZone, now) / MINUTE_MS };
-  return { date: new Date(now), props: { ...layouts, padding: WIDGET_PADDING, zone } };
-}
-
-function buildLayouts(name: WidgetName, source: WidgetSource, time: WidgetTime): Layouts {
-  return {
-    small: buildWidgetLayout(name, source, time, FAMILY_SIZES.small),
-    medium: buildWidgetLayout(name, source, time, FAMILY_SIZES.medium),
-  };
+function createEntry({ now }: WidgetTime, layout: WidgetLayout): TimelineEntry {
+  return { timestamp: now, props: { layout, padding: WIDGET_PADDING } };
 }
 
 /** WidgetKit keeps showing the last entry, so the date widget ends with a message and never a wrong date. */
-function buildDateTimeline(start: WidgetTime): TimelineEntry[] {
-  const size = FAMILY_SIZES.small;
+function buildDateTimeline(start: WidgetTime, size: WidgetSize): TimelineEntry[] {
   const header = { type: "spacer" } as const;
   const expiredLayout = buildMessageLayout({
     header,
@@ -56,22 +39,26 @@ function buildDateTimeline(start: WidgetTime): TimelineEntry[] {
   const entries: TimelineEntry[] = [];
   let time = start;
   for (let dayOffset = 0; dayOffset <= DATE_DAY_COUNT; dayOffset++) {
-    const layout = dayOffset < DATE_DAY_COUNT ? buildDateLayout(time, size) : expiredLayout;
-    entries.push(createEntry(time, { small: layout }));
+    entries.push(createEntry(time, dayOffset < DATE_DAY_COUNT ? buildDateLayout(time, size) : expiredLayout));
     time = { ...time, now: getLocalDay(time).endAt };
   }
   return entries;
 }
 
-function buildSnapshotTimeline(name: WidgetName, source: WidgetSource, start: WidgetTime): TimelineEntry[] {
+function buildSnapshotTimeline(
+  name: WidgetName,
+  source: WidgetSource,
+  start: WidgetTime,
+  size: WidgetSize,
+): TimelineEntry[] {
   const entries: TimelineEntry[] = [];
   let previousJson = "";
   let time = start;
   for (;;) {
-    const layouts = buildLayouts(name, source, time);
-    const json = JSON.stringify(layouts);
+    const layout = buildWidgetLayout(name, source, time, size);
+    const json = JSON.stringify(layout);
     if (json !== previousJson) {
-      entries.push(createEntry(time, layouts));
+      entries.push(createEntry(time, layout));
     }
     previousJson = json;
     // The signed-out and out-of-date states last until the next snapshot.
@@ -85,11 +72,16 @@ function buildSnapshotTimeline(name: WidgetName, source: WidgetSource, start: Wi
 }
 
 /** Returns an entry for `start`, and one for each later instant at which the widget's content changes. */
-export function buildTimeline(name: WidgetName, source: WidgetSource, start: WidgetTime): TimelineEntry[] {
+export function buildTimeline(
+  name: WidgetName,
+  source: WidgetSource,
+  start: WidgetTime,
+  size: WidgetSize,
+): TimelineEntry[] {
   if (name === "DateWidget") {
-    return buildDateTimeline(start);
+    return buildDateTimeline(start, size);
   }
   // The end of an event changes nothing in the meal widget.
   const isEventFree = name === "MealWidget" && typeof source !== "string";
-  return buildSnapshotTimeline(name, isEventFree ? { ...source, timedEvents: [] } : source, start);
+  return buildSnapshotTimeline(name, isEventFree ? { ...source, timedEvents: [] } : source, start, size);
 }

@@ -1,22 +1,20 @@
 import { createWidget } from "expo-widgets";
 
-import { readDeviceTime } from "../deviceTime";
 import { WIDGET_NAMES, type WidgetService } from "../types";
 
-import { buildTimeline } from "./buildTimeline";
 import { renderIosWidget } from "./renderIosWidget";
+import { createStoredProps } from "./storedProps";
 
 export function createIosWidgets(): WidgetService {
   return {
     async writeSnapshot(snapshot) {
-      const time = readDeviceTime();
+      // The extension passes these to timelineScript.ts, which returns the props that renderIosWidget draws.
+      const storedProps = createStoredProps(snapshot);
       for (const name of WIDGET_NAMES) {
-        createWidget(name, renderIosWidget).updateTimeline(
-          buildTimeline(name, snapshot ?? "signedOut", time),
-        );
+        createWidget<object>(name, renderIosWidget).updateSnapshot(storedProps);
       }
     },
-    // WidgetKit draws the stored timeline in its own process, so iOS has no handler.
+    // The widget extension is a process of its own, so iOS has no handler.
     registerHandler() {},
   };
 }

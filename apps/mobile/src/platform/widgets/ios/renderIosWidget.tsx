@@ -28,7 +28,7 @@ export function renderIosWidget(props: Partial<IosWidgetProps>, environment: Wid
   // Props pass through JSON, which has no Infinity.
   const unbounded = 10000;
   const scheme = environment.colorScheme === "dark" ? "dark" : "light";
-  const layout = environment.widgetFamily === "systemSmall" ? props.small : props.medium;
+  const layout = props.layout;
 
   function renderText(node: TextNode, key: number): JSX.Element {
     const weights = { serif: "heavy", bold: "bold", semibold: "semibold", regular: "regular" } as const;
@@ -79,11 +79,8 @@ export function renderIosWidget(props: Partial<IosWidgetProps>, environment: Wid
     }
   }
 
-  // iOS cannot wake the app after a change of time zone, and the stored days and times are then wrong.
-  const isZoneCurrent =
-    props.zone && new Date(props.zone.instant).getTimezoneOffset() === props.zone.offsetMinutes;
-  // WidgetKit passes no props for its placeholder, or when the stored timeline is damaged.
-  if (!layout || !Array.isArray(layout.children) || !props.padding || !isZoneCurrent) {
+  // The extension passes no props for its placeholder, or when timelineScript.ts throws.
+  if (!layout || !props.padding) {
     const surface = scheme === "dark" ? "black" : "white";
     return (
       <VStack modifiers={[padding(), containerBackground(surface, "widget")]}>

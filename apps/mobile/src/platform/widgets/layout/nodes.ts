@@ -23,7 +23,7 @@ export interface TextNode {
 
 /**
  * One description of a widget, which Android, iOS and the help screen each draw with their own views.
- * It holds no null or undefined, because iOS stores it in a property list.
+ * It holds no null or undefined, because iOS passes it through Swift dictionaries.
  */
 export type WidgetNode =
   | TextNode
