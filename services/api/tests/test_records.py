@@ -30,6 +30,20 @@ def test_invalid_event_is_rejected_with_its_cause(owner, fields, code):
     assert owner.try_write("event", **{"title": "Swim", "schedule": build_schedule()} | fields) == code
 
 
+@pytest.mark.parametrize(
+    ("end", "rule", "code"),
+    [
+        ("2028-01-02", "FREQ=DAILY", None),
+        ("2028-01-03", "FREQ=DAILY", "invalid_recurrence"),
+        ("2028-01-03", None, None),
+    ],
+)
+def test_only_a_repeating_event_is_limited_to_366_days(owner, end, rule, code):
+    schedule = build_schedule("2027-01-01", end, recurrence_rule=rule)
+
+    assert owner.try_write("event", title="Trip", schedule=schedule) == code
+
+
 @pytest.mark.parametrize("zone", ["Asia/Calcutta", "Asia/Kolkata", "Europe/Kiev", "UTC", "GMT", "Etc/GMT+3"])
 def test_zone_aliases_are_accepted(owner, zone):
     assert owner.try_write("event", title="Swim", schedule=build_schedule(time_zone=zone)) is None

@@ -12,6 +12,8 @@ from mantel.events.recurrence import validate_event_rule
 from mantel.field_types import WITHOUT_NUL, validate_year
 
 TIME_ZONES = frozenset(available_timezones() - {"Factory", "localtime"})
+# Bounds how many occurrences of one series overlap a date.
+MAX_REPEATING_DAY_COUNT = 366
 
 LocalTime = Annotated[str, StringConstraints(pattern=r"^\d{4}-\d{2}-\d{2}(T\d{2}:\d{2})?$")]
 RecurrenceRule = Annotated[str, StringConstraints(min_length=1, max_length=300, pattern=WITHOUT_NUL)]
@@ -38,7 +40,12 @@ def validate_schedule(schedule: Schedule) -> Schedule:
     if schedule["time_zone"] not in ({None} if schedule["all_day"] else TIME_ZONES):
         raise PydanticCustomError("invalid_time_zone", "time_zone must be an IANA zone, or null if all_day")
     if schedule["recurrence_rule"] is not None:
-        validate_event_rule(schedule["recurrence_rule"], datetime.fromisoformat(schedule["start"]))
+        start, end = datetime.fromisoformat(schedule["start"]), datetime.fromisoformat(schedule["end"])
+        validate_event_rule(schedule["recurrence_rule"], start)
+        if (end.date() - start.date()).days > MAX_REPEATING_DAY_COUNT:
+            raise PydanticCustomError(
+                "invalid_recurrence", "end must be within 366 days of start if recurrence_rule is set"
+            )
     return schedule
 
 

@@ -14,7 +14,7 @@ import { memoizeByIdentity } from "../../common/memoize";
 
 import { createDateLister } from "./recurrenceDates";
 
-/** Bounds how many occurrences of one series overlap a date. The editor refuses a longer repeating event. */
+/** Bounds how many occurrences of one series overlap a date. The editor and the server refuse a longer one. */
 export const MAX_REPEATING_DAY_COUNT = 366;
 
 // UTC offsets differ by up to 26 hours.
