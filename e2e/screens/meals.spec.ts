@@ -1,6 +1,6 @@
 import { join } from "node:path";
 
-import { getField, getText, openTab, pressButton, setOffline } from "../support/actions";
+import { getField, getText, openTab, pressButton, restartApp, setOffline } from "../support/actions";
 import { captureScreen } from "../support/capture";
 import { test } from "../support/fixtures";
 import { choosePhoto, dragOver, getSlot, getTrayTile, openRecipes, TEXT_FILE } from "../support/meals";
@@ -66,4 +66,17 @@ test("an empty planner, and a first recipe", async ({ household, openDevice }) =
   await setOffline(page, true);
   await pressButton(page, "Delete recipe");
   await captureScreen(page, "meals-recipes-empty-offline");
+});
+
+test("a recipe that a restart interrupted while its photo was picked", async ({ household, openDevice }) => {
+  const page = await openDevice(household.ana);
+  await openTab(page, "Meals");
+  await pressButton(page, /Add a recipe/);
+  await getField(page, "Name").fill("Fish pie");
+  await getField(page, "Ingredients").fill("500 g cod\n1 kg potatoes");
+  await pressButton(page, "Add a photo");
+  await Promise.all([page.waitForEvent("filechooser"), pressButton(page, "Choose from gallery")]);
+  await restartApp(page);
+  await getText(page, /Add the photo again/).waitFor();
+  await captureScreen(page, "meals-editor-restored");
 });

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from "react";
 
 import { type DeepLink, openRoute, type Route, useAppNavigation } from "../common/navigation";
+import { EditorRestorer } from "../features/photos";
 import { AlarmOverlay } from "../features/reminders";
 import { useActiveHousehold } from "../features/session";
 import { useSignOut } from "../features/settings";
@@ -31,6 +32,7 @@ export function HouseholdNavigator(linkProps: LinkProps): ReactElement {
             <>
               <TabNavigator />
               <LinkOpener {...linkProps} />
+              <EditorRestorer />
             </>
           )}
         </Stack.Screen>

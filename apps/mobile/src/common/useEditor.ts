@@ -16,16 +16,21 @@ export interface Form<Draft> {
   errors: FieldErrors<Draft>;
   /** Shows the errors, and returns whether there are none. */
   validate: () => boolean;
+  /** The fields that differ from the initial draft. */
+  changes: Partial<Draft>;
   isDirty: boolean;
 }
 
+/** The form starts with `unsavedChanges` applied, and they count as changes. */
 export function useForm<Draft extends object>(
   createDraft: () => Draft,
   getErrors: (draft: Draft) => FieldErrors<Draft>,
+  unsavedChanges?: object,
 ): Form<Draft> {
   const [initialDraft] = useState(createDraft);
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft, setDraft] = useState({ ...initialDraft, ...unsavedChanges });
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const changes = getChangedFields(initialDraft, draft);
   return {
     draft,
     update: (values) => setDraft((current) => ({ ...current, ...values })),
@@ -39,7 +44,8 @@ export function useForm<Draft extends object>(
       }
       return isValid;
     },
-    isDirty: Object.keys(getChangedFields(initialDraft, draft)).length > 0,
+    changes,
+    isDirty: Object.keys(changes).length > 0,
   };
 }
 
@@ -47,8 +53,9 @@ export function useForm<Draft extends object>(
 export function useEditor<Draft extends object>(
   createDraft: () => Draft,
   getErrors: (draft: Draft) => FieldErrors<Draft>,
+  unsavedChanges?: object,
 ): Form<Draft> & { close: (screenCount?: number) => void } {
-  const form = useForm(createDraft, getErrors);
+  const form = useForm(createDraft, getErrors, unsavedChanges);
   const navigation = useAppNavigation();
   const { confirm } = useOverlays();
   const isClosingRef = useRef(false);

@@ -10,7 +10,7 @@ import { cleanLine } from "../../common/text";
 import { useEditor } from "../../common/useEditor";
 import { checkRequiredText } from "../../common/validation";
 import { MemberChip, useCurrentMembers } from "../members";
-import { PhotoField } from "../photos";
+import { PhotoField, useEditorBackup } from "../photos";
 import { useDeleteWithUndo, useRecordSaver, useRecord, useTable } from "../sync";
 
 import type { CardCode } from "./bars";
@@ -23,19 +23,28 @@ import { strings } from "./strings";
 const { editor } = strings;
 
 export function CardEditorScreen({ route }: ScreenProps<"CardEditor">): ReactElement {
-  const { cardId } = route.params;
+  const { cardId, unsavedChanges } = route.params;
   const [original] = useState(useRecord("loyalty_card", cardId));
-  return cardId && !original ? <DeletedScreen /> : <CardEditor original={original} />;
+  return cardId && !original ? (
+    <DeletedScreen />
+  ) : (
+    <CardEditor original={original} unsavedChanges={unsavedChanges} />
+  );
 }
 
-function CardEditor({ original }: { original: LoyaltyCardRecord | undefined }): ReactElement {
+interface CardEditorProps {
+  original: LoyaltyCardRecord | undefined;
+  unsavedChanges: object | undefined;
+}
+
+function CardEditor({ original, unsavedChanges }: CardEditorProps): ReactElement {
   const members = useCurrentMembers();
   const cards = useTable("loyalty_card");
   const [isPhotoBusy, setIsPhotoBusy] = useState(false);
   const saveRecord = useRecordSaver("loyalty_card");
   const deleteWithUndo = useDeleteWithUndo();
   const [scanState, setScanState] = useState<"idle" | "scanning" | "unsupported">("idle");
-  const { draft, update, errors, validate, close } = useEditor(
+  const { draft, changes, update, errors, validate, close } = useEditor(
     () => ({
       store_name: original?.store_name ?? "",
       code: createCodeInput(original?.code ?? null),
@@ -50,7 +59,9 @@ function CardEditor({ original }: { original: LoyaltyCardRecord | undefined }): 
         code: result || photo_id ? result?.error : editor.codeRequired,
       };
     },
+    unsavedChanges,
   );
+  useEditorBackup(changes, isPhotoBusy);
   const code = readCodeInput(draft.code)?.code;
   const isRecordDeleted = original && !cards.has(original.id);
 

@@ -8,7 +8,7 @@ declare module "../../common/navigation" {
   interface RouteParams {
     Cards: undefined;
     CardCheckout: { cardId: string };
-    CardEditor: { cardId?: string };
+    CardEditor: { cardId?: string; unsavedChanges?: object };
   }
 }
 

@@ -8,7 +8,7 @@ import { DeletedScreen, EditorScreen } from "../../common/StackScreen";
 import { cleanLine, cleanText } from "../../common/text";
 import { useEditor } from "../../common/useEditor";
 import { checkLength, checkRequiredText } from "../../common/validation";
-import { PhotoField } from "../photos";
+import { PhotoField, useEditorBackup } from "../photos";
 import { useRecordSaver, useRecord } from "../sync";
 
 import { checkIngredients, parseLines } from "./recipes";
@@ -18,16 +18,25 @@ const DEFAULT_SERVINGS = 4;
 const { editor } = strings;
 
 export function RecipeEditorScreen({ route }: ScreenProps<"RecipeEditor">): ReactElement {
-  const { recipeId } = route.params;
+  const { recipeId, unsavedChanges } = route.params;
   const [original] = useState(useRecord("recipe", recipeId));
-  return recipeId && !original ? <DeletedScreen /> : <RecipeEditor original={original} />;
+  return recipeId && !original ? (
+    <DeletedScreen />
+  ) : (
+    <RecipeEditor original={original} unsavedChanges={unsavedChanges} />
+  );
 }
 
-function RecipeEditor({ original }: { original: RecipeRecord | undefined }): ReactElement {
+interface RecipeEditorProps {
+  original: RecipeRecord | undefined;
+  unsavedChanges: object | undefined;
+}
+
+function RecipeEditor({ original, unsavedChanges }: RecipeEditorProps): ReactElement {
   const [isPhotoBusy, setIsPhotoBusy] = useState(false);
   const saveRecord = useRecordSaver("recipe");
   const current = useRecord("recipe", original?.id);
-  const { draft, update, errors, validate, close } = useEditor(
+  const { draft, changes, update, errors, validate, close } = useEditor(
     () => ({
       name: original?.name ?? "",
       photo_id: original?.photo_id ?? null,
@@ -40,7 +49,9 @@ function RecipeEditor({ original }: { original: RecipeRecord | undefined }): Rea
       ingredients: checkIngredients(ingredients),
       steps: checkLength(steps, limits.RecipeFields.steps),
     }),
+    unsavedChanges,
   );
+  useEditorBackup(changes, isPhotoBusy);
 
   function saveRecipe(): void {
     if (!validate()) {

@@ -10,7 +10,7 @@ declare module "../../common/navigation" {
   interface RouteParams {
     Recipes: undefined;
     Recipe: { recipeId: string };
-    RecipeEditor: { recipeId?: string };
+    RecipeEditor: { recipeId?: string; unsavedChanges?: object };
     /** `recipeIds` has a recipe once for each time that it is planned. */
     IngredientReview: { recipeIds: string[]; subtitle: string };
   }

@@ -1,3 +1,4 @@
+export * from "./editorBackup";
 export * from "./Photo";
 export * from "./PhotoField";
 export * from "./photoUploads";

@@ -8,6 +8,7 @@ export const strings = {
   remove: "Remove photo",
   preparing: "Preparing the photo",
   uploadFailed: "The photo is only on this phone",
+  editorRestored: "Mantel restarted. Add the photo again.",
   /** By error code. The server uses the same codes. */
   errors: {
     camera_denied: "Mantel needs the camera to take a photo. Allow it in your phone’s settings.",
