@@ -91,9 +91,14 @@ const useStyles = createStyles((colors) => ({
     minHeight: sizes.control,
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.field,
     backgroundColor: colors.inverseSurface,
   },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    marginVertical: -spacing.xs,
+    justifyContent: "center",
+  },
 }));
