@@ -48,7 +48,7 @@ const config: ExpoConfig = {
   plugins: [
     "./plugins/withoutRemotePush.ts",
     "./plugins/withAlarms.ts",
-    "./plugins/withBackgroundLaunch.ts",
+    "./plugins/withSceneLifecycle.ts",
     "./plugins/withStorageSize.ts",
     "./plugins/withWidgets.ts",
     "@react-native-community/datetimepicker",

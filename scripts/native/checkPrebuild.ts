@@ -79,7 +79,7 @@ function checkIosProject(root: string): void {
   );
   assertFile(
     `${root}/Mantel/AppDelegate.swift`,
-    ["ExpoReactNativeFactoryProvider", "startReactHostIfSceneless()"],
+    ["ExpoReactNativeFactoryProvider", "observeScenes()", "startReactHostIfSceneless()"],
     ["startReactNative"],
   );
   assertFile(
@@ -89,6 +89,7 @@ function checkIosProject(root: string): void {
   );
   assertTargetFiles(root, "Mantel", [
     "BackgroundLaunch.swift in Sources",
+    "SceneObservers.swift in Sources",
     "SnoozeAlarmIntent.swift in Sources",
     "mantel_alarm.wav in Resources",
     "ExpoWidgetsTarget.appex in Embed Foundation Extensions",

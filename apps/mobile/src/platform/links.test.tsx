@@ -1,3 +1,6 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
 import { Platform } from "react-native";
 
 import { links } from "./links";
@@ -28,7 +31,7 @@ describe("on iOS", () => {
     expect(await links.getInitialUrl()).toBeNull();
   });
 
-  test("does not return a URL that a subscriber has received", async () => {
+  test("returns a new scene's URL though the previous scene's subscriber has received it", async () => {
     const listener = jest.fn();
     links.subscribe(listener);
 
@@ -36,7 +39,17 @@ describe("on iOS", () => {
     mockNative.listener({ url: "mantel://calendar" });
 
     expect(listener).toHaveBeenCalledWith("mantel://calendar");
-    expect(await links.getInitialUrl()).toBeNull();
+    expect(await links.getInitialUrl()).toBe("mantel://calendar");
+  });
+
+  test("expo-linking observes the notification that clears its URL when a scene disconnects", () => {
+    const libraryRoot = path.dirname(require.resolve("expo-linking/package.json"));
+    const swift = readFileSync(path.join(__dirname, "../../plugins/SceneObservers.swift"), "utf8");
+    const [notificationName] = swift.match(/Notification\.Name\("ExpoLinking\w+"\)/);
+
+    expect(readFileSync(path.join(libraryRoot, "ios/ExpoLinkingRegistry.swift"), "utf8")).toContain(
+      notificationName,
+    );
   });
 });
 

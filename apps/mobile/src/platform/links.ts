@@ -20,11 +20,7 @@ export const links: Links = {
     return url;
   },
   subscribe(listener) {
-    const subscription = Linking.addEventListener("url", ({ url }) => {
-      // Otherwise the next scene would open this URL again.
-      Linking.clearInitialURL();
-      listener(url);
-    });
+    const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
     return () => subscription.remove();
   },
   async openMaps(location) {

@@ -5,14 +5,15 @@ import { withAppSourceFile } from "./withAppSourceFile";
 
 const LAUNCH_RETURN = "return super.application(application, didFinishLaunchingWithOptions: launchOptions)";
 
-/** Lets the background task run on iOS after the system has ended the app's process. */
-const withBackgroundLaunch: ConfigPlugin = (config) => {
+/** Lets the JavaScript runtime on iOS start without a scene, and outlive one. */
+const withSceneLifecycle: ConfigPlugin = (config) => {
   config = withAppDelegate(config, (mod) => {
-    const replacement = `startReactHostIfSceneless()\n    ${LAUNCH_RETURN}`;
+    const replacement = ["observeScenes()", "startReactHostIfSceneless()", LAUNCH_RETURN].join("\n    ");
     mod.modResults.contents = replaceOnce(mod.modResults.contents, LAUNCH_RETURN, replacement);
     return mod;
   });
-  return withAppSourceFile(config, "BackgroundLaunch.swift");
+  config = withAppSourceFile(config, "BackgroundLaunch.swift");
+  return withAppSourceFile(config, "SceneObservers.swift");
 };
 
-export default withBackgroundLaunch;
+export default withSceneLifecycle;
