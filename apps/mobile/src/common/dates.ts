@@ -91,7 +91,7 @@ function getDayStartOffset(timeZone: string, dayIndex: number): number {
   return offset;
 }
 
-export function getOffsetMs(timeZone: string, instant: number): number {
+function getOffsetMs(timeZone: string, instant: number): number {
   const dayIndex = Math.floor(instant / DAY_MS);
   const offset = getDayStartOffset(timeZone, dayIndex);
   const isConstant = offset === getDayStartOffset(timeZone, dayIndex + 1);
